@@ -1,0 +1,10 @@
+/** What a tray physically looks like on a day. */
+export type Stage =
+  | "planned"
+  | "presoak"
+  | "stack"
+  | "blackout"
+  | "light"
+  | "harvest"
+  | "harvested"
+  | "discarded";
