@@ -1,0 +1,127 @@
+import { mixColors, scaleBrightness } from "@/components/illustrations/geometry/color";
+import { fillPath, strokePath, type Layer } from "@/components/illustrations/geometry/layer";
+import { traceLeaf, type PlantPaths } from "@/components/illustrations/geometry/leaf";
+import { offsetPoint, placePoints, traceCurve, type Point } from "@/components/illustrations/geometry/path";
+import type { Random } from "@/components/illustrations/geometry/random";
+import type { Illustration, LeafShape } from "@/domain/varieties/variety";
+
+/** `lean` is the horizontal offset of the stem's tip from `base`. */
+export type Plant = { base: Point; height: number; lean: number; leafSize: number };
+
+type LeafArrangement = { length: number; petiole: number; spread: number; bend: number };
+
+// `length` and `petiole` are multiples of Plant.leafSize; `spread` is in radians from the stem's axis.
+const ARRANGEMENTS: Record<Exclude<LeafShape, "blade">, LeafArrangement> = {
+  heart: { length: 0.84, petiole: 0.26, spread: 0.98, bend: 0.08 },
+  oval: { length: 1.2, petiole: 0.06, spread: 0.92, bend: 0.16 },
+  round: { length: 0.84, petiole: 0.2, spread: 1.05, bend: 0.04 },
+  narrow: { length: 1.4, petiole: 0.04, spread: 0.6, bend: 0.24 },
+  frond: { length: 1.08, petiole: 0.24, spread: 0.9, bend: 0.12 },
+  tendril: { length: 0.8, petiole: 0.03, spread: 1, bend: 0.08 },
+};
+
+// prettier-ignore
+const TENDRIL: Point[] = [
+  [0, 0], [0, 0.3], [-0.08, 0.62], [0.08, 0.86], [0.24, 1.08], [0.58, 0.98], [0.55, 0.74],
+  [0.52, 0.55], [0.26, 0.56], [0.27, 0.72], [0.28, 0.8], [0.37, 0.81], [0.39, 0.75],
+];
+
+const SIDES = [-1, 1];
+
+function traceLeafPair(
+  shape: keyof typeof ARRANGEMENTS,
+  node: Point,
+  tilt: number,
+  size: number,
+  random: Random,
+): PlantPaths[] {
+  const { length, petiole, spread, bend } = ARRANGEMENTS[shape];
+  return SIDES.map((side) => {
+    const angle = tilt + side * spread * random(0.85, 1.2);
+    const origin = offsetPoint(node, angle - side * 0.2, petiole * size);
+    const leafLength = length * size * random(0.9, 1.08);
+    const width = leafLength * random(0.8, 1.02);
+    return {
+      ...traceLeaf(shape, { origin, angle, length: leafLength, width, bend: side * bend }),
+      stalks: traceCurve([node, node, origin, origin]),
+    };
+  });
+}
+
+function traceBlades({ base, height, lean, leafSize }: Plant, random: Random): PlantPaths[] {
+  const angle = lean / height / 2;
+  const node = offsetPoint(base, angle, height * 0.24);
+  const origin = offsetPoint(base, angle, height * 0.14);
+  const blades = SIDES.map((side) =>
+    traceLeaf("blade", {
+      origin,
+      angle: angle + side * random(0, 0.05),
+      length: (height * 0.86 + leafSize) * random(0.74, 1),
+      width: leafSize * 0.85,
+      bend: angle * 0.6 + side * random(0.02, 0.13),
+    }),
+  );
+  return [{ stalks: traceCurve([base, base, node, node]) }, ...blades];
+}
+
+function traceTendrils(tip: Point, tilt: number, size: number, random: Random): PlantPaths[] {
+  return SIDES.map((side) => {
+    const length = size * random(0.75, 1.35);
+    const placement = { origin: tip, angle: tilt + side * 0.2, length, width: side * length, bend: 0 };
+    return { tendrils: traceCurve(placePoints(TENDRIL, placement)) };
+  });
+}
+
+export function tracePlant(shape: LeafShape, plant: Plant, random: Random): PlantPaths[] {
+  if (shape === "blade") return traceBlades(plant, random);
+
+  const { base, height, lean, leafSize } = plant;
+  const [x, y] = base;
+  const sway = random(-0.09, 0.09) * height;
+  const tip: Point = [x + lean, y - height];
+  const tilt = lean / height + random(-0.22, 0.22);
+  const stem = traceCurve([base, [x + sway, y - height / 3], [x + lean / 2 - sway, y - height / 1.5], tip]);
+  const paths = [{ stalks: stem }, ...traceLeafPair(shape, tip, tilt, leafSize, random)];
+
+  if (shape === "tendril") {
+    const node: Point = [x + (lean * 5) / 16, y - height / 2];
+    paths.push(...traceLeafPair(shape, node, -tilt, leafSize * 0.85, random));
+    paths.push(...traceTendrils(tip, tilt, leafSize, random));
+  }
+  if (shape === "frond") {
+    const length = leafSize * 1.15;
+    const origin = offsetPoint(tip, tilt, leafSize * 0.35);
+    paths.push({
+      ...traceLeaf(shape, { origin, angle: tilt, length, width: length * 0.85, bend: 0 }),
+      stalks: traceCurve([tip, tip, origin, origin]),
+    });
+  }
+  return paths;
+}
+
+/** `brightness` below 1 shades plants that are further from the viewer. */
+type PlantStyle = { brightness: number; stemWidth: number; hasVeins: boolean };
+
+/** Merges any number of plants into at most five layers. */
+export function paintPlants(paths: PlantPaths[], colors: Illustration, style: PlantStyle): Layer[] {
+  const { brightness, stemWidth, hasVeins } = style;
+  const joinPaths = (part: keyof PlantPaths): string => paths.map((path) => path[part] ?? "").join("");
+  const leafColor = scaleBrightness(colors.leafColor, brightness);
+  const highlightColor = mixColors(scaleBrightness(leafColor, 1.16), "#FFFBE0", 0.06);
+  // Blending in the leaf color keeps white stems visible on a white background.
+  const stemColor = mixColors(colors.stemColor, leafColor, 0.16 + Math.max(0, 1 - brightness) * 1.1);
+  return [
+    strokePath(joinPaths("stalks"), stemColor, stemWidth),
+    strokePath(joinPaths("tendrils"), highlightColor, stemWidth * 0.55),
+    fillPath(joinPaths("leaves"), leafColor),
+    fillPath(joinPaths("highlights"), highlightColor),
+    strokePath(hasVeins ? joinPaths("veins") : "", stemColor, stemWidth * 0.34, 0.75),
+  ].filter((layer) => layer.d !== "");
+}
+
+/** Draws one upright plant, for emblems and spot illustrations. */
+export function drawSprout(illustration: Illustration, plant: Plant): Layer[] {
+  const getMidpoint: Random = (min, max) => (min + max) / 2;
+  const style = { brightness: 1, stemWidth: plant.leafSize * 0.16, hasVeins: true };
+  return paintPlants(tracePlant(illustration.leafShape, plant, getMidpoint), illustration, style);
+}

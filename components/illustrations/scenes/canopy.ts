@@ -1,0 +1,58 @@
+import { mixColors } from "@/components/illustrations/geometry/color";
+import type { Layer } from "@/components/illustrations/geometry/layer";
+import { paintPlants, tracePlant } from "@/components/illustrations/geometry/plant";
+import type { Random } from "@/components/illustrations/geometry/random";
+import type { Illustration } from "@/domain/varieties/variety";
+
+type Canopy = {
+  centerX: number;
+  baseY: number;
+  width: number;
+  height: number;
+  leafSize: number;
+  rowCount: number;
+  /** The height of the front row as a fraction of `height`. */
+  frontHeightRatio: number;
+};
+
+// Alternating the brightness of adjacent rows separates their overlapping leaves.
+const ROW_CONTRAST = 0.05;
+
+/** Returns the colors of shoots grown in the dark at `greenness` 0, and the variety's own at 1. */
+export function blanchColors(illustration: Illustration, greenness: number): Illustration {
+  return {
+    leafShape: illustration.leafShape,
+    stemColor: mixColors("#F3EDCB", illustration.stemColor, 0.3 + greenness * 0.7),
+    leafColor: mixColors("#DCCF5A", illustration.leafColor, greenness),
+  };
+}
+
+/** Draws rows from back to front, each shorter and brighter than the previous one. */
+export function drawCanopy(illustration: Illustration, canopy: Canopy, random: Random): Layer[] {
+  const { centerX, baseY, width, height, leafSize, rowCount, frontHeightRatio } = canopy;
+  const spacing = leafSize * (illustration.leafShape === "blade" ? 0.8 : 1.2);
+  const backRowPlantCount = width / spacing;
+
+  return Array.from({ length: rowCount }, (_, rowIndex) => {
+    const proximity = rowIndex / (rowCount - 1);
+    const plantCount = Math.round(backRowPlantCount * (1 - proximity * 0.3));
+    const rowHeight = height * (1 - proximity * (1 - frontHeightRatio));
+    const paths = Array.from({ length: plantCount }, (_, plantIndex) => {
+      const position = ((plantIndex + random(0.05, 0.95)) / plantCount) * 2 - 1;
+      const plantHeight = rowHeight * (1 - 0.18 * position ** 4 - 0.06 * position ** 2) * random(0.9, 1.08);
+      const plant = {
+        base: [centerX + (position * width) / 2, baseY] as const,
+        height: plantHeight,
+        lean: plantHeight * (position ** 3 * 0.24 + random(-0.12, 0.12)),
+        leafSize: leafSize * random(0.82, 1.1) * (0.92 + proximity * 0.16),
+      };
+      return tracePlant(illustration.leafShape, plant, random);
+    }).flat();
+    const contrast = (rowCount - rowIndex) % 2 === 1 ? ROW_CONTRAST : -ROW_CONTRAST;
+    return paintPlants(paths, illustration, {
+      brightness: 0.7 + proximity * 0.38 + contrast,
+      stemWidth: 0.7 + leafSize * 0.085,
+      hasVeins: proximity > 0.5,
+    });
+  }).flat();
+}
