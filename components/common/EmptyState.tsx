@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/common/AppText";
+import { Button, type ButtonProps } from "@/components/common/Button";
+import type { IconName } from "@/components/common/Icon";
+import { IconBadge } from "@/components/common/IconBadge";
+import type { Tone } from "@/components/theme/colors";
+
+interface EmptyStateProps {
+  title: string;
+  message?: string;
+  illustration?: ReactNode;
+  /** Drawn as a large badge, where there is no illustration. */
+  icon?: IconName;
+  tone?: Tone;
+  action?: ButtonProps;
+}
+
+export function EmptyState({
+  title,
+  message,
+  illustration,
+  icon,
+  tone,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View className="gap-5 py-6">
+      <View className="items-center">
+        {illustration ?? (icon && <IconBadge icon={icon} tone={tone} size={80} />)}
+      </View>
+      <View className="gap-2 px-3">
+        <AppText variant="title" weight="bold" isHeading className="text-center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText color="textMuted" className="text-center">
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {action && <Button {...action} />}
+    </View>
+  );
+}

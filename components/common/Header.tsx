@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText } from "@/components/common/AppText";
+import { IconButton } from "@/components/common/IconButton";
+
+interface HeaderProps {
+  title?: string;
+  /** Usually an IconButton. */
+  action?: ReactNode;
+  /** Defaults to the navigator's back action. */
+  onBack?: () => void;
+}
+
+export function Header({ title, action, onBack }: HeaderProps): ReactElement {
+  const { t } = useTranslation("common");
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row items-center gap-2 px-5 py-2">
+      <IconButton
+        icon="chevron-left"
+        label={t("back")}
+        onPress={
+          onBack ??
+          (() => {
+            navigation.goBack();
+          })
+        }
+      />
+      <View className="flex-1">
+        {title ? (
+          <AppText variant="title" isHeading className="text-center">
+            {title}
+          </AppText>
+        ) : null}
+      </View>
+      <View className="min-w-11 flex-row justify-end gap-2">{action}</View>
+    </View>
+  );
+}
