@@ -5,7 +5,7 @@ export type LocalDate = string;
 
 export const DAYS_PER_WEEK = 7;
 
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 
 /** Years are bounded so that schedule arithmetic always stays within four digits. */
 export const localDateSchema = z.iso

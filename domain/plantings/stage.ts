@@ -1,10 +1,3 @@
 /** What a tray physically looks like on a day. */
 export type Stage =
-  | "planned"
-  | "presoak"
-  | "stack"
-  | "blackout"
-  | "light"
-  | "harvest"
-  | "harvested"
-  | "discarded";
+  "planned" | "presoak" | "stack" | "blackout" | "light" | "harvest" | "harvested" | "discarded";
