@@ -1,4 +1,6 @@
 module.exports = function configureBabel(api) {
-  api.cache(true);
-  return { presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"] };
+  return {
+    presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
+    plugins: api.env("test") ? [require.resolve("./test/transform-dynamic-import.js")] : [],
+  };
 };

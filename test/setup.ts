@@ -1,10 +1,9 @@
+import "@shopify/flash-list/jestSetup";
 import "react-native-gesture-handler/jestSetup";
+import { format } from "node:util";
 import { Platform } from "react-native";
 import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
-// wrap-jsx.js skips this registration when NODE_ENV is "test".
-import "react-native-css-interop/dist/runtime/components";
 
-jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
@@ -17,3 +16,19 @@ jest.mock(
 jest.useFakeTimers({ doNotFake: ["performance", "hrtime"] });
 
 injectData(jest.requireActual(`../.cache/styles.${Platform.OS}.json`));
+
+// Throwing from console.error would be swallowed by React, so messages are collected and asserted afterwards.
+const consoleMessages: string[] = [];
+for (const method of ["error", "warn"] as const) {
+  console[method] = (...values) => consoleMessages.push(`console.${method}: ${format(...values)}`);
+}
+
+// NativeWind skips this registration when NODE_ENV is "test". It reads the deprecated ImageBackground
+// export, so the resulting warning is discarded.
+jest.requireActual("react-native-css-interop/dist/runtime/components");
+consoleMessages.length = 0;
+
+afterEach(() => {
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join("\n\n")}`);
+});
