@@ -98,3 +98,8 @@ export const varietySchema = z
   .check(checkTimingOrder);
 
 export type Variety = z.infer<typeof varietySchema>;
+
+/** A deleted custom variety is kept as a tombstone, so that an old backup does not bring it back unasked. */
+export const customVarietySchema = varietySchema.safeExtend({ deleted: z.boolean() });
+
+export type CustomVariety = z.infer<typeof customVarietySchema>;

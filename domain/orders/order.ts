@@ -1,0 +1,33 @@
+import { z } from "zod";
+
+import { localDateSchema } from "@/domain/dates/localDate";
+import { notesSchema } from "@/domain/plantings/planting";
+import { dateTimeSchema, idSchema } from "@/domain/records/record";
+import { nameSchema } from "@/domain/varieties/variety";
+
+export const ORDER_FREQUENCIES = ["once", "weekly", "biweekly"] as const;
+
+const orderLineSchema = z.object({
+  productKind: z.enum(["variety", "blend"]),
+  productId: idSchema,
+  unit: z.enum(["grams", "trays"]),
+  amount: z.number().positive(),
+});
+
+export const orderSchema = z.object({
+  id: idSchema,
+  customerName: nameSchema,
+  lines: z.array(orderLineSchema).min(1),
+  firstDeliveryDate: localDateSchema,
+  frequency: z.enum(ORDER_FREQUENCIES),
+  isPaused: z.boolean(),
+  skippedDates: z.array(localDateSchema),
+  /** No delivery falls after this date. */
+  endDate: localDateSchema.optional(),
+  notes: notesSchema,
+  updatedAt: dateTimeSchema,
+  deleted: z.boolean(),
+});
+
+export type Order = z.infer<typeof orderSchema>;
+export type OrderLine = z.infer<typeof orderLineSchema>;

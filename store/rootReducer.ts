@@ -1,0 +1,24 @@
+import { combineReducers } from "@reduxjs/toolkit";
+
+import { todayReducer } from "@/store/clock/todaySlice";
+import { errorLogReducer } from "@/store/errors/errorLogSlice";
+import { storageStatusReducer } from "@/store/persistence/storageStatusSlice";
+import { createCollectionReducer } from "@/store/records/collectionReducer";
+import { settingsReducer } from "@/store/settings/settingsSlice";
+import { syncReducer } from "@/store/sync/syncSlice";
+
+export const rootReducer = combineReducers({
+  plantings: createCollectionReducer("plantings"),
+  customVarieties: createCollectionReducer("customVarieties"),
+  varietyPreferences: createCollectionReducer("varietyPreferences"),
+  seedSources: createCollectionReducer("seedSources"),
+  orders: createCollectionReducer("orders"),
+  blends: createCollectionReducer("blends"),
+  unsentChanges: createCollectionReducer("unsentChanges"),
+  replacedVersions: createCollectionReducer("replacedVersions"),
+  settings: settingsReducer,
+  sync: syncReducer,
+  errorLog: errorLogReducer,
+  today: todayReducer,
+  storageStatus: storageStatusReducer,
+});
