@@ -1,11 +1,11 @@
-import type { ReactElement, Ref } from "react";
+import type { ComponentRef, ReactElement, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { useAppearance } from "@/components/theme/useAppearance";
 import { useTextStyle } from "@/components/theme/useTextStyle";
 
 export interface AppTextInputProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 /** A bare input in the app's font and colors. The pill around it draws the focus state. */

@@ -1,7 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { clampProgress, type ProgressProps } from "@/components/common/progress";
+import {
+  clampProgress,
+  getProgressAccessibilityProps,
+  type ProgressProps,
+} from "@/components/common/progress";
 import { useToneColors } from "@/components/theme/useToneColors";
 
 export function ProgressBar({ progress, accessibilityLabel, tone = "accent" }: ProgressProps): ReactElement {

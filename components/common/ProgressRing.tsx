@@ -3,7 +3,11 @@ import { View } from "react-native";
 import { Circle } from "react-native-progress";
 
 import { AppText } from "@/components/common/AppText";
-import { clampProgress, type ProgressProps } from "@/components/common/progress";
+import {
+  clampProgress,
+  getProgressAccessibilityProps,
+  type ProgressProps,
+} from "@/components/common/progress";
 import { useAppearance } from "@/components/theme/useAppearance";
 import { useToneColors } from "@/components/theme/useToneColors";
 

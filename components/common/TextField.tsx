@@ -5,7 +5,7 @@ import { AppText } from "@/components/common/AppText";
 import { AppTextInput, type AppTextInputProps } from "@/components/common/AppTextInput";
 import { Field, getPillClass, type FieldProps } from "@/components/common/Field";
 
-export interface TextFieldProps extends FieldProps, Omit<AppTextInputProps, "style"> {
+export interface TextFieldProps extends FieldProps, Omit<AppTextInputProps, "style" | "className"> {
   /** Drawn before the text, such as a currency sign. */
   prefix?: string;
   /** Drawn after the text, such as a unit. */
