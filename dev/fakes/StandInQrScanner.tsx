@@ -1,29 +1,31 @@
 import { type ReactElement, useState } from "react";
-import { Pressable, Text, View } from "react-native";
+import { View } from "react-native";
 
-import { STAND_IN_COLORS, StandInInput } from "@/dev/fakes/StandInInput";
+import { Button } from "@/components/common/Button";
+import { TextField } from "@/components/common/TextField";
 import type { QrScannerProps } from "@/services/AppServices";
 
-/** Dark in every theme, like a camera preview. */
+/** Replaces the camera preview with a field for the text that a QR code would hold. */
 export function StandInQrScanner({ onScan }: QrScannerProps): ReactElement {
   const [text, setText] = useState("");
   const [hasScanned, setHasScanned] = useState(false);
-  const colors = STAND_IN_COLORS.dark;
   return (
-    <View className="flex-1 justify-center gap-3 p-5" style={{ backgroundColor: colors.background }}>
-      <StandInInput label="Scanned text" colorScheme="dark" value={text} onChangeText={setText} />
-      <Pressable
-        role="button"
-        disabled={hasScanned}
-        className="min-h-12 items-center justify-center rounded-full px-4 active:opacity-70"
-        style={{ backgroundColor: colors.text }}
+    <View className="flex-1 justify-center gap-3 bg-surface p-5">
+      <TextField
+        label="Scanned text"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+      />
+      <Button
+        label="Simulate scan"
+        isDisabled={hasScanned}
         onPress={() => {
           setHasScanned(true);
           onScan(text);
         }}
-      >
-        <Text style={{ color: colors.background }}>Simulate scan</Text>
-      </Pressable>
+      />
     </View>
   );
 }

@@ -1,15 +1,20 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { StandInInput } from "@/dev/fakes/StandInInput";
+import { TextField } from "@/components/common/TextField";
 import { StandInMonthGrid } from "@/dev/fakes/StandInMonthGrid";
 import { getMonthStart, isLocalDate, type LocalDate } from "@/domain/dates/localDate";
 import type { DatePickerProps, DateTimePickers, TimePickerProps } from "@/services/AppServices";
 
 const TIME_PATTERN = /^(?:[01]\d|2[0-3]):[0-5]\d$/;
 
-function DatePicker(props: DatePickerProps): ReactElement {
-  const { value, minimumDate, maximumDate, colorScheme, onChange } = props;
+function DatePicker({
+  value,
+  minimumDate,
+  maximumDate,
+  firstWeekday,
+  onChange,
+}: DatePickerProps): ReactElement {
   const [text, setText] = useState(value);
   const isSelectable = (date: LocalDate): boolean =>
     date >= (minimumDate ?? date) && date <= (maximumDate ?? date);
@@ -20,30 +25,25 @@ function DatePicker(props: DatePickerProps): ReactElement {
   }
 
   return (
-    <View className="gap-3">
+    <View className="w-full gap-3">
       <StandInMonthGrid
         key={getMonthStart(value)}
-        {...props}
+        value={value}
+        firstWeekday={firstWeekday}
         isSelectable={isSelectable}
         onChange={handleChange}
       />
-      <StandInInput
-        label="Date (YYYY-MM-DD)"
-        colorScheme={colorScheme}
-        maxLength={10}
-        value={text}
-        onChangeText={handleChange}
-      />
+      <TextField label="Date (YYYY-MM-DD)" maxLength={10} value={text} onChangeText={handleChange} />
     </View>
   );
 }
 
-function TimePicker({ value, colorScheme, onChange }: TimePickerProps): ReactElement {
+function TimePicker({ value, onChange }: TimePickerProps): ReactElement {
   const [text, setText] = useState(value);
   return (
-    <StandInInput
+    <TextField
       label="Time (HH:MM)"
-      colorScheme={colorScheme}
+      className="w-full"
       maxLength={5}
       value={text}
       onChangeText={(nextText) => {
