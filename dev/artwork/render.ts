@@ -4,13 +4,13 @@ import { readFileSync } from "node:fs";
 import { screenshotPages, type HtmlPage } from "@/dev/artwork/screenshotPages";
 
 const BACKGROUND = "background:linear-gradient(#00906F,#00654E)";
-// Android keeps a circle of 66/108 of an adaptive icon's width, and the mark's radius is 0.52 of its width.
+// Android keeps a circle of 66/108 of an adaptive icon's width, and the mark's radius is 0.56 of its width.
 const ADAPTIVE_SCALE = 0.53;
 
 type Icon = { name: string; source: string; size: number; scale: number; style?: string };
 
 const ICONS: Icon[] = [
-  { name: "icon", source: "mark", size: 1024, scale: 0.76, style: BACKGROUND },
+  { name: "icon", source: "mark", size: 1024, scale: 0.8, style: BACKGROUND },
   { name: "adaptive-icon", source: "mark", size: 1024, scale: ADAPTIVE_SCALE },
   { name: "monochrome-icon", source: "silhouette", size: 1024, scale: ADAPTIVE_SCALE },
   { name: "notification-icon", source: "silhouette", size: 96, scale: 1 },

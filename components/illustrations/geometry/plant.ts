@@ -16,7 +16,7 @@ const ARRANGEMENTS: Record<Exclude<LeafShape, "blade">, LeafArrangement> = {
   oval: { length: 1.2, petiole: 0.06, spread: 0.92, bend: 0.16 },
   round: { length: 0.84, petiole: 0.2, spread: 1.05, bend: 0.04 },
   narrow: { length: 1.4, petiole: 0.04, spread: 0.6, bend: 0.24 },
-  frond: { length: 1.08, petiole: 0.24, spread: 0.9, bend: 0.12 },
+  frond: { length: 0.95, petiole: 0.3, spread: 1.2, bend: 0.12 },
   tendril: { length: 0.8, petiole: 0.03, spread: 1, bend: 0.08 },
 };
 
@@ -27,6 +27,7 @@ const TENDRIL: Point[] = [
 ];
 
 const SIDES = [-1, 1];
+const SUNLIGHT_COLOR = "#FFF2A0";
 
 function traceLeafPair(
   shape: keyof typeof ARRANGEMENTS,
@@ -66,7 +67,7 @@ function traceBlades({ base, height, lean, leafSize }: Plant, random: Random): P
 
 function traceTendrils(tip: Point, tilt: number, size: number, random: Random): PlantPaths[] {
   return SIDES.map((side) => {
-    const length = size * random(0.75, 1.35);
+    const length = size * random(0.8, 1.25);
     const placement = { origin: tip, angle: tilt + side * 0.2, length, width: side * length, bend: 0 };
     return { tendrils: traceCurve(placePoints(TENDRIL, placement)) };
   });
@@ -75,7 +76,9 @@ function traceTendrils(tip: Point, tilt: number, size: number, random: Random): 
 export function tracePlant(shape: LeafShape, plant: Plant, random: Random): PlantPaths[] {
   if (shape === "blade") return traceBlades(plant, random);
 
-  const { base, height, lean, leafSize } = plant;
+  const { base, lean, leafSize } = plant;
+  // Tendrils and a frond's third leaf extend above the stem's tip.
+  const height = plant.height * (shape === "tendril" || shape === "frond" ? 0.88 : 1);
   const [x, y] = base;
   const sway = random(-0.09, 0.09) * height;
   const tip: Point = [x + lean, y - height];
@@ -89,8 +92,8 @@ export function tracePlant(shape: LeafShape, plant: Plant, random: Random): Plan
     paths.push(...traceTendrils(tip, tilt, leafSize, random));
   }
   if (shape === "frond") {
-    const length = leafSize * 1.15;
-    const origin = offsetPoint(tip, tilt, leafSize * 0.35);
+    const length = leafSize * 0.95;
+    const origin = offsetPoint(tip, tilt, leafSize * 0.42);
     paths.push({
       ...traceLeaf(shape, { origin, angle: tilt, length, width: length * 0.85, bend: 0 }),
       stalks: traceCurve([tip, tip, origin, origin]),
@@ -99,29 +102,34 @@ export function tracePlant(shape: LeafShape, plant: Plant, random: Random): Plan
   return paths;
 }
 
-/** `brightness` below 1 shades plants that are further from the viewer. */
-type PlantStyle = { brightness: number; stemWidth: number; hasVeins: boolean };
+/** `brightness` below 1 shades plants that are further from the viewer; `hasDetail` adds veins and undersides. */
+type PlantStyle = { brightness: number; stemWidth: number; hasDetail: boolean };
 
-/** Merges any number of plants into at most five layers. */
+/** Merges any number of plants into at most six layers. */
 export function paintPlants(paths: PlantPaths[], colors: Illustration, style: PlantStyle): Layer[] {
-  const { brightness, stemWidth, hasVeins } = style;
+  const { brightness, stemWidth, hasDetail } = style;
   const joinPaths = (part: keyof PlantPaths): string => paths.map((path) => path[part] ?? "").join("");
-  const leafColor = scaleBrightness(colors.leafColor, brightness);
-  const highlightColor = mixColors(scaleBrightness(leafColor, 1.16), "#FFFBE0", 0.06);
+  const shade = Math.max(0, 1 - brightness);
+  const sunlight = Math.max(0, brightness - 1);
+  const leafColor = mixColors(scaleBrightness(colors.leafColor, brightness), SUNLIGHT_COLOR, sunlight);
+  const highlightColor = mixColors(scaleBrightness(leafColor, 1.07), SUNLIGHT_COLOR, 0.15 - shade * 0.2);
   // Blending in the leaf color keeps white stems visible on a white background.
-  const stemColor = mixColors(colors.stemColor, leafColor, 0.16 + Math.max(0, 1 - brightness) * 1.1);
+  const stemColor = scaleBrightness(mixColors(colors.stemColor, leafColor, 0.12 + shade), 1 - shade * 0.45);
+  const leaves = joinPaths("leaves");
+  const underside = fillPath(hasDetail ? leaves : "", scaleBrightness(leafColor, 0.66));
   return [
     strokePath(joinPaths("stalks"), stemColor, stemWidth),
     strokePath(joinPaths("tendrils"), highlightColor, stemWidth * 0.55),
-    fillPath(joinPaths("leaves"), leafColor),
+    { ...underside, transform: `translate(0 ${(stemWidth * 0.45).toFixed(1)})` },
+    fillPath(leaves, leafColor),
     fillPath(joinPaths("highlights"), highlightColor),
-    strokePath(hasVeins ? joinPaths("veins") : "", stemColor, stemWidth * 0.34, 0.75),
+    strokePath(hasDetail ? joinPaths("veins") : "", stemColor, stemWidth * 0.3, 0.7),
   ].filter((layer) => layer.d !== "");
 }
 
 /** Draws one upright plant, for emblems and spot illustrations. */
 export function drawSprout(illustration: Illustration, plant: Plant): Layer[] {
   const getMidpoint: Random = (min, max) => (min + max) / 2;
-  const style = { brightness: 1, stemWidth: plant.leafSize * 0.16, hasVeins: true };
+  const style = { brightness: 1, stemWidth: plant.leafSize * 0.16, hasDetail: true };
   return paintPlants(tracePlant(illustration.leafShape, plant, getMidpoint), illustration, style);
 }

@@ -2,7 +2,7 @@ import { mixColors } from "@/components/illustrations/geometry/color";
 import type { Layer } from "@/components/illustrations/geometry/layer";
 import { paintPlants, tracePlant } from "@/components/illustrations/geometry/plant";
 import type { Random } from "@/components/illustrations/geometry/random";
-import type { Illustration } from "@/domain/varieties/variety";
+import type { Illustration, LeafShape } from "@/domain/varieties/variety";
 
 type Canopy = {
   centerX: number;
@@ -15,8 +15,20 @@ type Canopy = {
   frontHeightRatio: number;
 };
 
+// Multiples of Canopy.leafSize. Plants with more leaves need fewer stems for the same coverage.
+const PLANT_SPACING: Record<LeafShape, number> = {
+  heart: 1.15,
+  oval: 1.15,
+  round: 1.05,
+  narrow: 0.95,
+  frond: 1.45,
+  tendril: 1.6,
+  blade: 0.75,
+};
+
 // Alternating the brightness of adjacent rows separates their overlapping leaves.
-const ROW_CONTRAST = 0.05;
+const ROW_CONTRAST = 0.045;
+const MIN_DETAILED_LEAF_SIZE = 7;
 
 /** Returns the colors of shoots grown in the dark at `greenness` 0, and the variety's own at 1. */
 export function blanchColors(illustration: Illustration, greenness: number): Illustration {
@@ -30,29 +42,32 @@ export function blanchColors(illustration: Illustration, greenness: number): Ill
 /** Draws rows from back to front, each shorter and brighter than the previous one. */
 export function drawCanopy(illustration: Illustration, canopy: Canopy, random: Random): Layer[] {
   const { centerX, baseY, width, height, leafSize, rowCount, frontHeightRatio } = canopy;
-  const spacing = leafSize * (illustration.leafShape === "blade" ? 0.8 : 1.2);
+  const spacing = leafSize * PLANT_SPACING[illustration.leafShape];
   const backRowPlantCount = width / spacing;
 
   return Array.from({ length: rowCount }, (_, rowIndex) => {
     const proximity = rowIndex / (rowCount - 1);
-    const plantCount = Math.round(backRowPlantCount * (1 - proximity * 0.3));
+    const plantCount = Math.round(backRowPlantCount * (1 - proximity * 0.36));
     const rowHeight = height * (1 - proximity * (1 - frontHeightRatio));
     const paths = Array.from({ length: plantCount }, (_, plantIndex) => {
-      const position = ((plantIndex + random(0.05, 0.95)) / plantCount) * 2 - 1;
-      const plantHeight = rowHeight * (1 - 0.18 * position ** 4 - 0.06 * position ** 2) * random(0.9, 1.08);
+      const position = ((plantIndex + random(0.15, 0.85)) / plantCount) * 2 - 1;
+      const plantHeight =
+        rowHeight *
+        (1 - 0.18 * position ** 4 - 0.06 * position ** 2) *
+        random(0.92 - proximity * 0.1, 1.06 + proximity * 0.1);
       const plant = {
         base: [centerX + (position * width) / 2, baseY] as const,
         height: plantHeight,
-        lean: plantHeight * (position ** 3 * 0.24 + random(-0.12, 0.12)),
+        lean: plantHeight * (position ** 3 * 0.2 + random(-0.11, 0.11)),
         leafSize: leafSize * random(0.82, 1.1) * (0.92 + proximity * 0.16),
       };
       return tracePlant(illustration.leafShape, plant, random);
     }).flat();
     const contrast = (rowCount - rowIndex) % 2 === 1 ? ROW_CONTRAST : -ROW_CONTRAST;
     return paintPlants(paths, illustration, {
-      brightness: 0.7 + proximity * 0.38 + contrast,
+      brightness: 0.72 + proximity * 0.31 + contrast,
       stemWidth: 0.7 + leafSize * 0.085,
-      hasVeins: proximity > 0.5,
+      hasDetail: proximity > 0.4 && leafSize >= MIN_DETAILED_LEAF_SIZE,
     });
   }).flat();
 }

@@ -14,10 +14,11 @@ type Composition = { back: Pose[]; front: Pose[] };
 
 // prettier-ignore
 const COMPOSITIONS: [Composition, ...Composition[]] = [
-  { back: [[-8, 37, -15, 16], [8, 32, 16, 16]], front: [[0, 57, 0, 25]] },
-  { back: [[-5, 56, -13, 19], [9, 24, 17, 14]], front: [[2, 51, 11, 22], [-8, 27, -13, 16]] },
-  { back: [[-7, 46, -16, 16], [7, 48, 16, 16]], front: [[0, 63, 1, 20], [1, 27, -2, 20]] },
-  { back: [[6, 43, 14, 18], [-9, 23, -16, 14]], front: [[-3, 58, -9, 23], [5, 22, 8, 16]] },
+  { back: [[-8, 32, -14, 18], [8, 27, 15, 18]], front: [[0, 56, 0, 27]] },
+  { back: [[-4, 56, -12, 20], [9, 22, 15, 16]], front: [[2, 50, 11, 23], [-8, 25, -12, 19]] },
+  { back: [[-7, 44, -14, 18], [8, 24, 15, 17]], front: [[2, 60, 6, 24], [-6, 21, -7, 17]] },
+  { back: [[6, 45, 13, 20], [-9, 25, -14, 17]], front: [[-3, 57, -7, 25], [7, 20, 9, 17]] },
+  { back: [[4, 60, 8, 23]], front: [[-5, 41, -11, 23], [8, 25, 11, 20]] },
 ];
 
 // prettier-ignore
@@ -39,13 +40,13 @@ function drawThumbnail(illustration: Illustration): Scene {
       const plant = { base, height: height + random(-2, 2), lean: lean * direction, leafSize };
       return tracePlant(leafShape, plant, random);
     });
-    return paintPlants(paths, illustration, { brightness, stemWidth, hasVeins: brightness > 1 });
+    return paintPlants(paths, illustration, { brightness, stemWidth, hasDetail: brightness > 1 });
   };
 
   const layers = [
     fillPath(traceRectangle(0, 0, SIZE, SIZE, 24), getIllustrationTint(illustration)),
-    ...drawPoses(back, 0.8, 2.6),
-    ...drawPoses(front, 1.04, 3.3),
+    ...drawPoses(back, 0.84, 2.7),
+    ...drawPoses(front, 1.02, 3.4),
     fillPath(SOIL, "#6B4A35"),
   ];
   return { width: SIZE, height: SIZE, layers };

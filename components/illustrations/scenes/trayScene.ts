@@ -118,12 +118,20 @@ function drawStack({ illustration, random }: StageInput): Layer[] {
 }
 
 function drawBlackout({ illustration, random }: StageInput): Layer[] {
-  const shoots = { ...TRAY_BED, height: 31, leafSize: 7.5, rowCount: 4, frontHeightRatio: 0.55 };
+  const shoots = {
+    ...TRAY_BED,
+    centerX: 172,
+    width: 196,
+    height: 32,
+    leafSize: 8,
+    rowCount: 4,
+    frontHeightRatio: 0.55,
+  };
   return [
-    fillPath("M44 128V104L274 74L278 128Z", PALETTE.slateShadow),
+    fillPath("M44 128V116L274 80L278 128Z", PALETTE.slateShadow),
     ...drawCanopy(blanchColors(illustration, 0.08), shoots, random),
     ...drawFilledTray(random),
-    ...transformLayers("translate(35 122) rotate(-9) scale(-1 -1.5) translate(-254 0)", drawTray(0, 0, 254)),
+    ...transformLayers("translate(35 124) rotate(-10) scale(-1 -1.5) translate(-254 0)", drawTray(0, 0, 254)),
     fillPath("M84 20a19 19 0 1 0 20 27a16 16 0 0 1 -20 -27Z", "#A996F2"),
     fillPath(traceSparkle(116, 26, 7) + traceSparkle(48, 56, 5) + traceSparkle(138, 42, 4), PALETTE.yellow),
   ];
@@ -153,7 +161,7 @@ function drawLight({ illustration, growth, random }: StageInput): Layer[] {
 }
 
 function drawHarvest({ illustration, random }: StageInput): Layer[] {
-  const canopy = { ...TRAY_BED, height: 92, leafSize: 14.5, rowCount: 9, frontHeightRatio: 0.46 };
+  const canopy = { ...TRAY_BED, height: 94, leafSize: 15.5, rowCount: 9, frontHeightRatio: 0.45 };
   return [...drawCanopy(illustration, canopy, random), ...drawFilledTray(random)];
 }
 
@@ -167,10 +175,10 @@ function drawHarvested({ illustration, random }: StageInput): Layer[] {
   const greens = {
     centerX: 228,
     baseY: 120,
-    width: 92,
-    height: 54,
+    width: 88,
+    height: 42,
     leafSize: 13,
-    rowCount: 8,
+    rowCount: 9,
     frontHeightRatio: 0.16,
   };
   return [
