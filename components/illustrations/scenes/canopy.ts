@@ -22,7 +22,7 @@ const PLANT_SPACING: Record<LeafShape, number> = {
   round: 1.05,
   narrow: 0.95,
   frond: 1.45,
-  tendril: 1.6,
+  tendril: 1.3,
   blade: 0.75,
 };
 
@@ -48,9 +48,11 @@ export function drawCanopy(illustration: Illustration, canopy: Canopy, random: R
   return Array.from({ length: rowCount }, (_, rowIndex) => {
     const proximity = rowIndex / (rowCount - 1);
     const plantCount = Math.round(backRowPlantCount * (1 - proximity * 0.36));
+    // Offsetting alternate rows by half a step prevents visible columns.
+    const stagger = (rowIndex % 2) / 2;
     const rowHeight = height * (1 - proximity * (1 - frontHeightRatio));
     const paths = Array.from({ length: plantCount }, (_, plantIndex) => {
-      const position = ((plantIndex + random(0.15, 0.85)) / plantCount) * 2 - 1;
+      const position = ((plantIndex + stagger + random(0, 0.5)) / plantCount) * 2 - 1;
       const plantHeight =
         rowHeight *
         (1 - 0.18 * position ** 4 - 0.06 * position ** 2) *

@@ -98,22 +98,17 @@ function drawBrick(x: number, y: number): Layer[] {
 }
 
 function drawStack({ illustration, random }: StageInput): Layer[] {
-  const drawSownTray = (y: number): Layer[] => [
-    ...drawCanopy(
-      blanchColors(illustration, 0.2),
-      { ...TRAY_BED, baseY: y, height: 9, leafSize: 4.5, rowCount: 2, frontHeightRatio: 0.8 },
-      random,
-    ),
-    ...drawSoil(TRAY_X, y + 1, TRAY_WIDTH, random),
-    ...drawTray(TRAY_X, y, TRAY_WIDTH),
-  ];
+  const shoots = { ...TRAY_BED, height: 9, leafSize: 5.2, rowCount: 2, frontHeightRatio: 0.8 };
+  // Seed leaves are still folded under weight, so every variety uses the same simple outline.
+  const seedlings = blanchColors({ ...illustration, leafShape: "oval" }, 0.2);
+  const sownTray = [...drawCanopy(seedlings, shoots, random), ...drawFilledTray(random)];
   return [
     ...drawBrick(93, 50),
     ...drawBrick(161, 50),
     ...drawBrick(127, 26),
     ...drawTray(TRAY_X, RIM_Y - 56, TRAY_WIDTH),
-    ...drawSownTray(RIM_Y - 28),
-    ...drawSownTray(RIM_Y),
+    ...transformLayers("translate(0 -28)", sownTray),
+    ...sownTray,
   ];
 }
 
