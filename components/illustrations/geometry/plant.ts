@@ -15,7 +15,7 @@ const ARRANGEMENTS: Record<Exclude<LeafShape, "blade">, LeafArrangement> = {
   heart: { length: 0.84, petiole: 0.26, spread: 0.98, bend: 0.08 },
   oval: { length: 1.2, petiole: 0.06, spread: 0.92, bend: 0.16 },
   round: { length: 0.84, petiole: 0.2, spread: 1.05, bend: 0.04 },
-  narrow: { length: 1.4, petiole: 0.04, spread: 0.6, bend: 0.24 },
+  narrow: { length: 1.3, petiole: 0.04, spread: 0.6, bend: 0.24 },
   frond: { length: 0.95, petiole: 0.3, spread: 1.2, bend: 0.12 },
   tendril: { length: 0.8, petiole: 0.03, spread: 1, bend: 0.08 },
 };

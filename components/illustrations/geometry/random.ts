@@ -6,7 +6,8 @@ const MULTIPLIER = 48_271;
 
 /** Creates a Lehmer generator: equal values of `seed` produce equal sequences. */
 export function createRandom(seed: string): Random {
-  let state = [...seed].reduce((hash, character) => (hash * 131 + character.charCodeAt(0)) % MODULUS, 7) || 1;
+  const codes = Array.from(seed, (character) => character.charCodeAt(0));
+  let state = codes.reduce((hash, code) => (hash * 131 + code) % MODULUS, 7) || 1;
   return (min, max) => {
     state = (state * MULTIPLIER) % MODULUS;
     return min + (state / MODULUS) * (max - min);
