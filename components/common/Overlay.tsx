@@ -1,10 +1,14 @@
-import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
-import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import { Keyboard, Modal, Platform, Pressable, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 
 import { ThemeScope } from "@/components/theme/ThemeScope";
+
+const SLIDE_DISTANCE = 40;
+const SLIDE_DURATION_MS = 160;
 
 interface OverlayProps {
   /** The accessible name. */
@@ -21,6 +25,13 @@ interface OverlayProps {
  */
 export function Overlay({ label, onClose, className, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const translateY = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ flex: 1, transform: [{ translateY: translateY.get() }] }));
+
+  // withTiming jumps to its end value when the system asks for reduced motion.
+  useEffect(() => {
+    translateY.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
+  }, [translateY]);
 
   // A layout effect runs before an input inside the overlay takes focus natively.
   useLayoutEffect(() => {
@@ -30,15 +41,18 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
   // A browser mounts a Modal outside the root's CSS variables, hence the second ThemeScope.
   const content = (
     <ThemeScope>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim/60" />
-      <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-        <View
-          onAccessibilityEscape={onClose}
-          className={className}
-          style={[styles.passThrough, { marginTop: insets.top }]}
-        >
-          {children}
-        </View>
+      <View className="absolute inset-0 bg-scrim/60" />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <Animated.View style={slideStyle}>
+          <View
+            onAccessibilityEscape={onClose}
+            className={`flex-1 ${className}`}
+            style={{ marginTop: insets.top }}
+          >
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+            {children}
+          </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </ThemeScope>
   );
@@ -57,5 +71,3 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({ passThrough: { flex: 1, pointerEvents: "box-none" } });

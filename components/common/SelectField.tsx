@@ -1,7 +1,7 @@
 import { Picker } from "@react-native-picker/picker";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/common/Button";
 import type { ChoiceProps } from "@/components/common/choice";
@@ -28,7 +28,8 @@ export function SelectField<Value extends string | number>({
 }: SelectFieldProps<Value>): ReactElement {
   const { t } = useTranslation("common");
   const { colors } = useAppearance();
-  const { fontFamily, fontSize, color } = useTextStyle("body");
+  const { fontFamily = "System", fontSize, color } = useTextStyle("body");
+  const { fontScale } = useWindowDimensions();
   const wheelStyle = useTextStyle("title", { weight: "regular" });
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
@@ -37,8 +38,13 @@ export function SelectField<Value extends string | number>({
     ? options
     : [{ value: PLACEHOLDER_VALUE, label: placeholderLabel }, ...options];
   const isWheel = Platform.OS === "ios";
-  // Android's items inherit neither the font nor the colors of the picker.
-  const dropdownStyle = { fontFamily, fontSize, color, backgroundColor: colors.surfaceMuted };
+  // Android's items inherit neither the font nor the colors of the picker, and apply fontScale themselves.
+  const dropdownStyle = {
+    fontFamily,
+    fontSize: fontSize / fontScale,
+    color,
+    backgroundColor: colors.surfaceMuted,
+  };
 
   const picker = (
     <Picker

@@ -5,7 +5,7 @@ import { AppText } from "@/components/common/AppText";
 import type { Tone } from "@/components/theme/colors";
 import { useAppearance } from "@/components/theme/useAppearance";
 
-const MIN_TILE_WIDTH = 96;
+const MIN_TILE_WIDTH = 88;
 
 interface StatTileProps {
   value: string;
@@ -20,7 +20,7 @@ export function StatTile({ value, label, tone }: StatTileProps): ReactElement {
   return (
     <View
       accessible
-      className="max-w-full grow rounded-2xl border border-control-border bg-surface-muted px-3 py-2.5"
+      className="max-w-full grow rounded-2xl border border-control-border bg-surface-muted p-2.5"
       style={{ minWidth: MIN_TILE_WIDTH * widthScale }}
     >
       <AppText variant="title" tone={tone}>

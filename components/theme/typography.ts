@@ -17,12 +17,14 @@ const VARIANTS: Record<TextVariant, { fontSize: number; weight: TextWeight }> = 
   micro: { fontSize: 11, weight: "semibold" },
 };
 
-const FONT_WEIGHTS = { regular: "400", semibold: "600", bold: "700" } as const;
+// Roboto has no 600 face, and would draw that weight as bold.
+const FONT_WEIGHTS = { regular: "400", semibold: "500", bold: "700" } as const;
 
 /** `widthRatio` is the average glyph width relative to the system font. */
 const FONT_METRICS: Record<FontName, { lineHeightRatio: number; widthRatio: number }> = {
   system: { lineHeightRatio: 1.33, widthRatio: 1 },
-  dyslexic: { lineHeightRatio: 1.5, widthRatio: 1.25 },
+  // The font has a low baseline, so a smaller ratio cuts off descenders.
+  dyslexic: { lineHeightRatio: 1.65, widthRatio: 1.25 },
 };
 
 export interface Typography {
