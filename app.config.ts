@@ -21,9 +21,8 @@ const LOCAL_ADDRESS_RANGES = [
 ];
 
 /** Returns undefined for a blank value, which is how .env.example lists each variable. */
-function readOptionalVariable(value: string | undefined): string | undefined {
-  const trimmedValue = value?.trim();
-  return trimmedValue === "" ? undefined : trimmedValue;
+function readOptionalVariable(value: unknown): string | undefined {
+  return typeof value === "string" && value.trim() !== "" ? value.trim() : undefined;
 }
 
 const config: ExpoConfig = {
