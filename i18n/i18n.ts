@@ -9,6 +9,7 @@ import calendar from "@/i18n/en/calendar.json";
 import common from "@/i18n/en/common.json";
 import desktop from "@/i18n/en/desktop.json";
 import device from "@/i18n/en/device.json";
+import errors from "@/i18n/en/errors.json";
 import farm from "@/i18n/en/farm.json";
 import guide from "@/i18n/en/guide.json";
 import handbook from "@/i18n/en/handbook.json";
@@ -35,6 +36,7 @@ const englishResources = {
   common,
   desktop,
   device,
+  errors,
   farm,
   guide,
   handbook,

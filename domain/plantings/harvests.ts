@@ -1,6 +1,7 @@
 import { getEarlierDate, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import type { Harvest, Loss, Planting } from "@/domain/plantings/planting";
+import { calculateMeasuredYield } from "@/domain/plantings/yieldStatistics";
 
 export function listFirstCuts(planting: Planting): Harvest[] {
   return planting.harvests.filter((harvest) => !harvest.isSecondCut);
@@ -38,14 +39,8 @@ export function getYieldGrams(planting: Planting): number | undefined {
 
 /** Counts only weighed first cuts. The result is for the planting's own tray size. */
 export function getYieldGramsPerTray(planting: Planting): number | undefined {
-  let grams = 0;
-  let trayCount = 0;
-  for (const harvest of planting.harvests) {
-    if (harvest.isSecondCut || harvest.grams === undefined) continue;
-    grams += harvest.grams;
-    trayCount += harvest.trayCount;
-  }
-  return trayCount === 0 ? undefined : grams / trayCount;
+  const measuredYield = calculateMeasuredYield([planting]);
+  return measuredYield && measuredYield.gramsPer1020 * planting.trayAreaRatio;
 }
 
 function assertTrayCountAtMost(trayCount: number, maximum: number): void {

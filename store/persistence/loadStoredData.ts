@@ -15,8 +15,8 @@ function describeDamage({ damagedEntries, data }: StorageContents): LoadProblem 
   };
 }
 
-/** Loads the stored data, or reports a `LoadProblem` and leaves the storage as it is. */
-export function loadStoredData(): AppThunk<Promise<void>> {
+/** Resolves to whether the data is loaded. Otherwise it reports a `LoadProblem` and changes no storage. */
+export function loadStoredData(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { storage, persistence }) => {
     let contents: StorageContents;
     try {
@@ -24,32 +24,26 @@ export function loadStoredData(): AppThunk<Promise<void>> {
     } catch (error) {
       dispatch(logError(error, "Reading storage"));
       dispatch(loadFailed({ kind: error instanceof NewerFormatError ? "newerFormat" : "unreadable" }));
-      return;
+      return false;
     }
     // An overlapping call has already loaded, and the state may hold edits made since.
-    if (getState().storageStatus.isLoaded) return;
+    if (getState().storageStatus.isLoaded) return true;
     if (contents.damagedEntries.length > 0) {
       dispatch(loadFailed(describeDamage(contents)));
-      return;
+      return false;
     }
     persistence.open(contents);
     dispatch(dataLoaded(contents.data));
     dispatch(loadSucceeded());
+    return true;
   };
 }
 
-/** Sets the damaged values aside and loads the rest. Resolves to false when they cannot be set aside. */
-export function loadReadableData(): AppThunk<Promise<boolean>> {
+/** Sets the damaged values aside and loads the rest. Rejects when they cannot be set aside. */
+export function loadReadableData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage, createId }) => {
-    let damagedKeys: string[];
-    try {
-      damagedKeys = await quarantineDamagedEntries(storage, createId());
-    } catch (error) {
-      dispatch(logError(error, "Quarantining damaged storage keys"));
-      return false;
-    }
+    const damagedKeys = await quarantineDamagedEntries(storage, createId());
     await dispatch(loadStoredData());
     dispatch(logError(`Quarantined keys: ${damagedKeys.join(", ")}`, "Reading storage", "warn"));
-    return true;
   };
 }

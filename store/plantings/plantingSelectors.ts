@@ -46,3 +46,18 @@ export const selectAllPlantings = createSelector(
   [selectFinishedPlantings, selectOpenPlantings],
   (finished, open) => finished.concat(open),
 );
+
+/** The finished plantings of each variety id, in no particular order. */
+export const selectHistoryByVarietyId = createSelector(
+  [selectFinishedPlantings],
+  (plantings): ReadonlyMap<string, readonly Planting[]> => {
+    const history = new Map<string, Planting[]>();
+    for (const planting of plantings) {
+      const varietyPlantings = history.get(planting.varietyId);
+      if (varietyPlantings === undefined) history.set(planting.varietyId, [planting]);
+      else varietyPlantings.push(planting);
+    }
+    return history;
+  },
+  { memoize: lruMemoize },
+);

@@ -1,0 +1,48 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRefWithCurrent,
+} from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { loadScreen, STACK_SCREEN_NAMES } from "@/app/screenLoaders";
+import { TabNavigator } from "@/app/TabNavigator";
+import type { StackParams } from "@/components/navigation/routes";
+import { useAppearance } from "@/components/theme/useAppearance";
+
+const Stack = createStackNavigator<StackParams>();
+
+export type NavigationRef = NavigationContainerRefWithCurrent<StackParams>;
+
+export function RootNavigator({ navigationRef }: { navigationRef: NavigationRef }): ReactElement {
+  const { t } = useTranslation("app");
+  const { colors, isDark } = useAppearance();
+  const isMotionReduced = useReducedMotion();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ formatter: () => t("name") }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          ...(isMotionReduced && { animation: "none" }),
+        }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {STACK_SCREEN_NAMES.map((name) => (
+          <Stack.Screen key={name} name={name} getComponent={() => loadScreen(name)} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
