@@ -1,4 +1,4 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { TabBarLayoutCallbackContext, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useContext, type ReactElement } from "react";
 import { Platform, Pressable, View } from "react-native";
 
@@ -11,12 +11,12 @@ const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 /** With large text only the selected tab shows its label, because five labels do not fit on a phone. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors, isLargeText } = useAppearance();
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
   return (
     <View
       className="rounded-t-3xl border border-b-0 border-tab-bar-border bg-tab-bar"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={(event) => reportLayout?.(event.nativeEvent.layout)}
     >
       <View role="tablist" className="w-full max-w-content flex-row self-center px-1.5">
         {state.routes.map((route, index) => {

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "@/components/common/AppText";
 import { Button, type ButtonProps } from "@/components/common/Button";
+import { CenteredMessage } from "@/components/common/CenteredMessage";
 import type { IconName } from "@/components/common/Icon";
 import { IconBadge } from "@/components/common/IconBadge";
 import { Overlay } from "@/components/common/Overlay";
@@ -46,14 +46,7 @@ export function Dialog({
               <IconBadge icon={icon} tone={tone} size={56} />
             </View>
           )}
-          <AppText variant="title" weight="bold" isHeading className="text-center">
-            {title}
-          </AppText>
-          {message ? (
-            <AppText color="textMuted" className="text-center">
-              {message}
-            </AppText>
-          ) : null}
+          <CenteredMessage title={title} message={message} />
           {children}
           <View className="gap-2 pt-2">
             {actions.map((action) => (

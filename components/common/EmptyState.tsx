@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/common/AppText";
 import { Button, type ButtonProps } from "@/components/common/Button";
+import { CenteredMessage } from "@/components/common/CenteredMessage";
 import type { IconName } from "@/components/common/Icon";
 import { IconBadge } from "@/components/common/IconBadge";
 import type { Tone } from "@/components/theme/colors";
@@ -30,16 +30,7 @@ export function EmptyState({
       <View className="items-center">
         {illustration ?? (icon && <IconBadge icon={icon} tone={tone} size={80} />)}
       </View>
-      <View className="gap-2 px-3">
-        <AppText variant="title" weight="bold" isHeading className="text-center">
-          {title}
-        </AppText>
-        {message ? (
-          <AppText color="textMuted" className="text-center">
-            {message}
-          </AppText>
-        ) : null}
-      </View>
+      <CenteredMessage title={title} message={message} />
       {action && <Button {...action} />}
     </View>
   );

@@ -27,7 +27,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
   return (
     <TextField
       ref={ref}
-      value={String(value ?? "")}
+      value={value ?? ""}
       onChangeText={onChange}
       onBlur={onBlur}
       error={translateError(fieldState.error)}

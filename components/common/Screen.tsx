@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { useContext, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
 import {
@@ -35,7 +35,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const tabBarHeight = useContext(TabBarLayoutContext)?.height;
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
   const bottomBarHeight = tabBarHeight ?? insets.bottom;

@@ -51,7 +51,7 @@ export interface FontStyle extends Pick<TextStyle, "fontFamily" | "fontWeight"> 
 export function createFontStyle(
   { font, scale }: Typography,
   variant: TextVariant,
-  weight: TextWeight = VARIANTS[variant].weight,
+  weight = VARIANTS[variant].weight,
 ): FontStyle {
   const fontSize = VARIANTS[variant].fontSize * scale;
   const lineHeight = Math.ceil(fontSize * FONT_METRICS[font].lineHeightRatio);
