@@ -4,6 +4,8 @@ import { format } from "node:util";
 import { Platform } from "react-native";
 import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
 
+// Metro compiles this file. Here `injectData` supplies its styles.
+jest.mock("@/global.css", () => ({}));
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
