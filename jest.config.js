@@ -9,6 +9,7 @@ const reactNativePackages = [
   "@react-navigation",
   "@shopify/flash-list",
   "nativewind",
+  "open-dyslexic",
   "gifted-charts-core",
   "immer",
   "react-redux",
