@@ -57,11 +57,7 @@ const allocationSchema = z.object({
 
 const offsetDaysSchema = z.int().min(-1000).max(1000).optional();
 
-/**
- * A planting as it is stored. Its status, `harvestedOn`, `yieldGrams` and events are computed from these
- * fields: see status.ts, harvests.ts and schedule.ts.
- */
-export const plantingSchema = z.object({
+const plantingFieldsSchema = z.object({
   id: idSchema,
   varietyId: idSchema,
   /** The variety's values when it was planted, with the grower's adjustments to the days. */
@@ -108,6 +104,12 @@ export const plantingSchema = z.object({
   updatedAt: dateTimeSchema,
   deleted: z.boolean(),
 });
+
+/**
+ * A planting as it is stored. Its status, `harvestedOn`, `yieldGrams` and events are computed from these
+ * fields: see status.ts, harvests.ts and schedule.ts. Compiled, because start-up validates every planting.
+ */
+export const plantingSchema = z.compile(plantingFieldsSchema);
 
 export type Planting = z.infer<typeof plantingSchema>;
 export type VarietySnapshot = Planting["varietySnapshot"];
