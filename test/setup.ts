@@ -6,6 +6,7 @@ import { injectData } from "react-native-css-interop/dist/runtime/native/styles"
 
 // Metro compiles this file. Here `injectData` supplies its styles.
 jest.mock("@/global.css", () => ({}));
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
