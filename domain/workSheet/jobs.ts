@@ -1,0 +1,135 @@
+import { addDays, countDaysBetween, listDates, type LocalDate } from "@/domain/dates/localDate";
+import { sumBy } from "@/domain/numbers/arithmetic";
+import { countRemainingTrays, isFinished } from "@/domain/plantings/harvests";
+import type { Planting } from "@/domain/plantings/planting";
+import {
+  getSchedule,
+  isCheckableEventType,
+  listOverdueEvents,
+  type ScheduleEvent,
+  type StepAction,
+} from "@/domain/plantings/schedule";
+
+/** "readyToCut" is a later day of an open harvest window, and "harvested" is a recorded cut. */
+export type JobAction = StepAction | "readyToCut" | "harvested";
+
+/** One planting's work on one day. It holds values only, so that equal jobs compare as deeply equal. */
+export interface Job {
+  id: string;
+  date: LocalDate;
+  action: JobAction;
+  /** The event that the job's checkbox toggles. */
+  event: ScheduleEvent;
+  varietyId: string;
+  varietyName: string;
+  trayLabel: string;
+  trayCount: number;
+  /** 0 unless the job uses seed. */
+  seedGrams: number;
+  /** The last day of the harvest window, for an open harvest job before that day. */
+  harvestEndDate?: LocalDate;
+}
+
+const ACTION_ORDER: Record<JobAction, number> = {
+  harvestEnd: 0,
+  harvestStart: 1,
+  readyToCut: 1,
+  harvested: 2,
+  presoak: 3,
+  plantAndStack: 4,
+  plantAndCover: 5,
+  plantUnderLight: 6,
+  unstack: 7,
+  unstackAndLight: 8,
+  lightsOn: 9,
+};
+
+function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+/** Orders by action, variety, date and tray label. Checking a job does not change its position. */
+export function compareJobs(first: Job, second: Job): number {
+  return (
+    ACTION_ORDER[first.action] - ACTION_ORDER[second.action] ||
+    compareText(first.varietyName, second.varietyName) ||
+    compareText(first.date, second.date) ||
+    compareText(first.trayLabel, second.trayLabel) ||
+    compareText(first.id, second.id)
+  );
+}
+
+/** Returns the trays that were not lost before `date`. */
+function countTraysOn(planting: Planting, date: LocalDate): number {
+  const lostTrayCount = sumBy(planting.losses, (loss) => (loss.date < date ? loss.trayCount : 0));
+  return Math.max(planting.trayCount - lostTrayCount, 0);
+}
+
+function createJob(planting: Planting, event: ScheduleEvent): Job {
+  const trayCount = event.done ? countTraysOn(planting, event.date) : countRemainingTrays(planting);
+  const usesSeed = event.type === "presoak" || event.type === "plant";
+  return {
+    id: event.id,
+    date: event.date,
+    action: event.action,
+    event,
+    varietyId: planting.varietyId,
+    varietyName: planting.varietySnapshot.name,
+    trayLabel: planting.trayLabel,
+    trayCount,
+    seedGrams: usesSeed ? planting.seedGramsPerTray * trayCount : 0,
+  };
+}
+
+/** Returns one job for each day of the harvest window while trays remain. */
+function listOpenHarvestJobs(planting: Planting): Job[] {
+  if (isFinished(planting)) return [];
+  const { dates, events } = getSchedule(planting);
+  const openEvents = events.filter((event) => !isCheckableEventType(event.type) && !event.done);
+  const [nextEvent] = openEvents;
+  if (nextEvent === undefined) return [];
+
+  const dayCount = countDaysBetween(dates.harvestStart, addDays(dates.harvestEnd, 1));
+  return listDates(dates.harvestStart, dayCount).map((date) => {
+    const event = openEvents.find((openEvent) => openEvent.date === date);
+    const job = createJob(planting, event ?? nextEvent);
+    if (date < dates.harvestEnd) job.harvestEndDate = dates.harvestEnd;
+    return event ? job : { ...job, id: `${planting.id}:readyToCut:${date}`, date, action: "readyToCut" };
+  });
+}
+
+function listRecordedHarvestJobs(planting: Planting): Job[] {
+  const event = getSchedule(planting).events.find(({ type }) => type === "harvestStart");
+  if (event === undefined) return [];
+  return planting.harvests.map(({ id, date, trayCount }) => ({
+    ...createJob(planting, event),
+    id: `${planting.id}:harvested:${id}`,
+    date,
+    action: "harvested",
+    trayCount,
+  }));
+}
+
+/** Returns the done and the open jobs. An open step that precedes a done one is no longer a job. */
+export function listJobs(planting: Planting): Job[] {
+  const stepJobs = getSchedule(planting)
+    .events.filter((event) => isCheckableEventType(event.type) && (event.done || event.isPending))
+    .map((event) => createJob(planting, event));
+  return stepJobs.concat(listRecordedHarvestJobs(planting), listOpenHarvestJobs(planting));
+}
+
+export function listOverdueJobs(openPlantings: readonly Planting[], today: LocalDate): Job[] {
+  return openPlantings
+    .flatMap((planting) => listOverdueEvents(planting, today).map((event) => createJob(planting, event)))
+    .sort(compareJobs);
+}
+
+export function isJobOverdue(job: Job, today: LocalDate): boolean {
+  return !job.event.done && job.date < today && job.harvestEndDate === undefined;
+}
+
+/** Returns the events that a bulk check completes: the open ones, except harvests. */
+export function listCheckableEvents(jobs: readonly Job[]): ScheduleEvent[] {
+  return jobs.map((job) => job.event).filter((event) => !event.done && isCheckableEventType(event.type));
+}

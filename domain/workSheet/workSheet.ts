@@ -1,0 +1,52 @@
+import { listDates, type LocalDate } from "@/domain/dates/localDate";
+import { compareJobs, type Job, listOverdueJobs } from "@/domain/workSheet/jobs";
+import { buildPackingLists, type PackingList } from "@/domain/workSheet/packingLists";
+import type { WorkIndex } from "@/domain/workSheet/workIndex";
+
+export interface WorkDay {
+  date: LocalDate;
+  /** Sorted, ready for `groupJobs`. */
+  jobs: Job[];
+  packingLists: PackingList[];
+  germinatingVarietyNames: string[];
+}
+
+export interface WorkSheet {
+  /** The overdue jobs that precede `days`. Empty unless `days` includes today. */
+  overdueJobs: Job[];
+  days: WorkDay[];
+}
+
+export interface DateRange {
+  startDate: LocalDate;
+  dayCount: number;
+}
+
+export function buildWorkDay(index: WorkIndex, date: LocalDate, includesReadyToCut: boolean): WorkDay {
+  const { jobs, packingEntries, germinatingVarietyNames } = index.getEntries(date);
+  return {
+    date,
+    jobs: jobs.filter((job) => includesReadyToCut || job.action !== "readyToCut").sort(compareJobs),
+    packingLists: buildPackingLists(packingEntries),
+    germinatingVarietyNames: [...new Set(germinatingVarietyNames)].sort(),
+  };
+}
+
+/**
+ * Returns every day of `range`, empty ones included. Trays inside their harvest window are listed on one
+ * day only: today, or the first day when `range` excludes today.
+ */
+export function buildWorkSheet(index: WorkIndex, range: DateRange, today: LocalDate): WorkSheet {
+  const dates = listDates(range.startDate, range.dayCount);
+  const includesToday = dates.includes(today);
+  const readyToCutDate = includesToday ? today : range.startDate;
+  const overdueJobs = includesToday ? listOverdueJobs(index.openPlantings, today) : [];
+  return {
+    overdueJobs: overdueJobs.filter((job) => job.date < range.startDate),
+    days: dates.map((date) => buildWorkDay(index, date, date === readyToCutDate)),
+  };
+}
+
+export function hasWork(day: WorkDay): boolean {
+  return day.jobs.length > 0 || day.packingLists.length > 0;
+}
