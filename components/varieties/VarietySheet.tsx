@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Icon } from "@/components/common/Icon";
+import { ListRow } from "@/components/common/ListRow";
+import { SearchSheet } from "@/components/common/SearchSheet";
+import { useAppSelector } from "@/components/hooks/useStore";
+import { VarietyThumbnail } from "@/components/illustrations/VarietyThumbnail";
+import { useAppNavigation } from "@/components/navigation/routes";
+import { sortRecentFirst } from "@/domain/newPlanting/recentVarieties";
+import { formatHarvestDayRange } from "@/domain/varieties/stageDurations";
+import type { Variety } from "@/domain/varieties/variety";
+import { searchVarieties } from "@/domain/varieties/varietySearch";
+import { selectRecentVarietyIds } from "@/store/newPlanting/recentVarietySelectors";
+import { selectVarietySearchIndex } from "@/store/varieties/varietySearchSelectors";
+
+interface VarietySheetProps {
+  isOpen: boolean;
+  selectedVarietyId?: string | null;
+  /** Called after `onClose`. */
+  onSelect: (varietyId: string, variety: Variety) => void;
+  onClose: () => void;
+}
+
+function OpenVarietySheet({ selectedVarietyId, onSelect, onClose }: VarietySheetProps): ReactElement {
+  const { t } = useTranslation(["newPlanting", "steps"]);
+  const navigation = useAppNavigation();
+  const searchIndex = useAppSelector(selectVarietySearchIndex);
+  const recentIds = useAppSelector(selectRecentVarietyIds);
+
+  function describeVariety(variety: Variety): string {
+    return [
+      t("steps:dayRange", { range: formatHarvestDayRange(variety) }),
+      variety.presoakHours > 0 && t("varietySheet.presoak", { hours: variety.presoakHours }),
+      recentIds.includes(variety.id) && t("varietySheet.recent"),
+    ]
+      .filter(Boolean)
+      .join(" · ");
+  }
+
+  return (
+    <SearchSheet
+      isOpen
+      title={t("varietySheet.title")}
+      onClose={onClose}
+      searchLabel={t("varietySheet.search")}
+      searchItems={(query) =>
+        sortRecentFirst(searchVarieties(searchIndex, query), query.trim() === "" ? recentIds : [])
+      }
+      getItemKey={(variety) => variety.id}
+      renderItem={(variety) => (
+        <ListRow
+          title={variety.name}
+          subtitle={describeVariety(variety)}
+          accessibilityLabel={variety.name}
+          leading={<VarietyThumbnail illustration={variety.illustration} size={48} />}
+          trailing={variety.id === selectedVarietyId && <Icon name="check-circle" color="accent" />}
+          onPress={() => {
+            onClose();
+            onSelect(variety.id, variety);
+          }}
+        />
+      )}
+      noMatchMessage={t("varietySheet.noMatch")}
+      noMatchAction={{
+        label: t("varietySheet.addPlant"),
+        variant: "secondary",
+        icon: "plus",
+        onPress: () => {
+          onClose();
+          navigation.navigate("VarietyEditor");
+        },
+      }}
+    />
+  );
+}
+
+/** A searchable list of every variety, recently planted first. While closed, it runs no selector. */
+export function VarietySheet(props: VarietySheetProps): ReactElement | null {
+  return props.isOpen ? <OpenVarietySheet {...props} /> : null;
+}
