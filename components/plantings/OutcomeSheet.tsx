@@ -1,0 +1,117 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactElement, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/common/Banner";
+import { Button } from "@/components/common/Button";
+import { ConfirmDialog } from "@/components/common/ConfirmDialog";
+import { Sheet } from "@/components/common/Sheet";
+import { useFormatters } from "@/components/hooks/useFormatters";
+import { useAppDispatch, useAppSelector } from "@/components/hooks/useStore";
+import { useUndoToast } from "@/components/hooks/useUndoToast";
+import { OutcomeFields, type OutcomeKind } from "@/components/plantings/OutcomeFields";
+import { PlantingSummary } from "@/components/plantings/PlantingSummary";
+import { countRemainingTrays, removeHarvestOrLoss } from "@/domain/plantings/harvests";
+import { createOutcomeFormSchema, getOutcomeFormValues } from "@/domain/plantings/outcomeForm";
+import {
+  canRemoveOutcome,
+  getOutcomeLimits,
+  isLoss,
+  listOutcomes,
+  type Outcome,
+  putOutcome,
+} from "@/domain/plantings/outcomes";
+import type { Planting } from "@/domain/plantings/planting";
+import { selectToday } from "@/store/clock/todaySlice";
+import { editPlantings } from "@/store/plantings/editPlantings";
+
+interface OutcomeSheetProps {
+  planting: Planting;
+  /** A recorded harvest or loss to correct, or the draft of a new one. */
+  outcome: Outcome;
+  onClose: () => void;
+}
+
+export function getOutcomeKind(outcome: Outcome): OutcomeKind {
+  if (isLoss(outcome)) return "loss";
+  return outcome.isSecondCut ? "secondCut" : "harvest";
+}
+
+export function OutcomeSheet({ planting, outcome, onClose }: OutcomeSheetProps): ReactElement {
+  const { t } = useTranslation(["plantings", "common"]);
+  const dispatch = useAppDispatch();
+  const showUndoToast = useUndoToast();
+  const { weightUnit } = useFormatters();
+  const today = useAppSelector(selectToday);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const limits = getOutcomeLimits(planting, outcome, today);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    defaultValues: getOutcomeFormValues(outcome, weightUnit),
+    resolver: zodResolver(createOutcomeFormSchema(outcome, limits, weightUnit)),
+  });
+  const kind = getOutcomeKind(outcome);
+  const isRecorded = listOutcomes(planting).some(({ id }) => id === outcome.id);
+  const isRemovable = canRemoveOutcome(planting, outcome.id);
+
+  function getSavedMessage(edited: Outcome): string {
+    if (isRecorded) return t("outcome.corrected");
+    const message = t(`outcome.${kind}.saved`, { count: edited.trayCount });
+    const count = countRemainingTrays(putOutcome(planting, edited));
+    return count > 0 ? t("outcome.savedWithRemainder", { message, count }) : message;
+  }
+
+  const submitForm = handleSubmit((edited) => {
+    onClose();
+    const receipt = dispatch(editPlantings([planting.id], (current) => putOutcome(current, edited)));
+    showUndoToast(getSavedMessage(edited), receipt, kind === "loss" ? "warning" : "success");
+  });
+
+  function removeOutcome(): void {
+    onClose();
+    const receipt = dispatch(editPlantings([planting.id], (current) => removeHarvestOrLoss(current, outcome.id)));
+    showUndoToast(t(`outcome.${kind}.removed`), receipt, "warning");
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen
+        title={t(isRecorded ? `outcome.${kind}.editTitle` : `outcome.${kind}.title`)}
+        onClose={() => {
+          if (isDirty) setIsConfirmingClose(true);
+          else onClose();
+        }}
+        footer={
+          <Button
+            label={t(isRecorded ? "edit.save" : `outcome.${kind}.save`)}
+            onPress={() => void submitForm()}
+          />
+        }
+      >
+        <PlantingSummary planting={planting} />
+        <OutcomeFields control={control} kind={kind} limits={limits} />
+        {isRecorded && isRemovable && (
+          <Button variant="danger" isCompact label={t(`outcome.${kind}.remove`)} onPress={removeOutcome} />
+        )}
+        {!isRemovable && <Banner tone="neutral" message={t("outcome.removalBlocked")} />}
+      </Sheet>
+      <ConfirmDialog
+        isOpen={isConfirmingClose}
+        isDestructive
+        title={t("common:leave.title")}
+        message={t("common:leave.message")}
+        confirmLabel={t("common:leave.confirm")}
+        cancelLabel={t("common:leave.cancel")}
+        onConfirm={onClose}
+        onClose={() => {
+          setIsConfirmingClose(false);
+        }}
+      />
+    </>
+  );
+}
