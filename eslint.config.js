@@ -74,6 +74,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // React Navigation's `getComponent` defers a screen through `require`.
+    files: ["app/screenLoaders.ts"],
+    rules: { "@typescript-eslint/no-require-imports": ["error", { allow: ["Screen$"] }] },
+  },
   { files: ["test/**/*.{ts,tsx}"], extends: [typescriptEslint.configs.recommended] },
 
   restrictImports(["index.tsx"], [developmentImports, unthemedPrimitives]),

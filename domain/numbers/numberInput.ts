@@ -28,7 +28,7 @@ export const numberInputSchema = z.string().transform((text, context) => {
   const result = parseDecimal(text);
   if ("value" in result) return result.value;
   context.issues.push({ code: "custom", input: text, message: result.error });
-  return z.NEVER;
+  return undefined;
 });
 
 /** At most two decimals, so that the text is never ambiguous to `parseDecimal`. */

@@ -9,14 +9,15 @@ export function addPersistenceListener(startListening: StartListening): void {
     predicate: (action, state, previousState) =>
       state.storageStatus.isLoaded &&
       (dataChanged.match(action) || DOCUMENT_NAMES.some((name) => state[name] !== previousState[name])),
-    effect: async (action, { dispatch, extra: { persistence }, getState, getOriginalState }) => {
-      const state = getState();
-      const previousState = getOriginalState();
+    effect: async (action, listenerApi) => {
+      const { persistence } = listenerApi.extra;
+      const state = listenerApi.getState();
+      const previousState = listenerApi.getOriginalState();
       if (dataChanged.match(action)) persistence.queueRecords(action.payload);
       for (const name of DOCUMENT_NAMES) {
         if (state[name] !== previousState[name]) persistence.queueValue(DOCUMENT_KEYS[name], state[name]);
       }
-      await dispatch(flushStorage());
+      await listenerApi.dispatch(flushStorage());
     },
   });
 }
