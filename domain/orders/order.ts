@@ -6,6 +6,7 @@ import { dateTimeSchema, idSchema } from "@/domain/records/record";
 import { nameSchema } from "@/domain/varieties/variety";
 
 export const ORDER_FREQUENCIES = ["once", "weekly", "biweekly"] as const;
+export const MAX_ORDER_LINE_COUNT = 30;
 
 const orderLineSchema = z.object({
   productKind: z.enum(["variety", "blend"]),
@@ -24,6 +25,11 @@ export const orderSchema = z.object({
   skippedDates: z.array(localDateSchema),
   /** No delivery falls after this date. */
   endDate: localDateSchema.optional(),
+  /**
+   * The plantings that lost their allocations for a coming delivery of this order. The plan shows them as
+   * surplus, and allocates them again if the delivery returns.
+   */
+  releasedPlantings: z.array(z.object({ plantingId: idSchema, deliveryDate: localDateSchema })).optional(),
   notes: notesSchema,
   updatedAt: dateTimeSchema,
   deleted: z.boolean(),

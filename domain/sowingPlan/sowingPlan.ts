@@ -1,0 +1,172 @@
+import { addDays, compareDates, DAYS_PER_WEEK, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
+import { roundUp } from "@/domain/numbers/roundUp";
+import type { Blend } from "@/domain/orders/blend";
+import { listDeliveryDates } from "@/domain/orders/deliveries";
+import type { Order } from "@/domain/orders/order";
+import { countRemainingTrays } from "@/domain/plantings/harvests";
+import type { Allocation, Planting } from "@/domain/plantings/planting";
+import type { Crop } from "@/domain/sowingPlan/crop";
+import { type DemandByDate, sumDemand } from "@/domain/sowingPlan/demand";
+import { createRequirement, type Requirement } from "@/domain/sowingPlan/requirement";
+import {
+  countAllocatedTrays,
+  countUncutTrays,
+  createSupply,
+  drawFromSupplies,
+  isInHarvestWindow,
+  type Supply,
+} from "@/domain/sowingPlan/supply";
+
+export const PLAN_WEEK_COUNT = 4;
+
+export interface PlanInput {
+  today: LocalDate;
+  /** Tombstones included, so that a deleted order differs from another phone's order. */
+  ordersById: ReadonlyMap<string, Order>;
+  blendsById: ReadonlyMap<string, Blend>;
+  /** The open plantings, and the finished ones that have an allocation for today or later. */
+  plantings: readonly Planting[];
+  /** Returns undefined for a deleted variety. */
+  getCrop: (varietyId: string) => Crop | undefined;
+  safetyMarginPercent: number;
+}
+
+/** The trays of a planting that no delivery has taken. */
+export interface Stock extends Supply {
+  /** The coming deliveries that the planting is allocated to, or was released from. */
+  deliveryDates: LocalDate[];
+  /** The latest delivery that takes trays from it. */
+  lastDrawDate?: LocalDate;
+}
+
+export interface SowingPlan {
+  today: LocalDate;
+  /** By delivery date. Includes a delivery that has plantings and no demand. */
+  requirements: Requirement[];
+  /** The plantings with uncut trays that no delivery needs. */
+  spareStocks: Stock[];
+  /** The orders that name a deleted variety or blend. */
+  incompleteOrders: Order[];
+}
+
+/** False for past deliveries and for another phone's orders: the plan never changes those allocations. */
+export function isManagedAllocation(
+  allocation: Allocation,
+  { today, ordersById }: Pick<PlanInput, "today" | "ordersById">,
+): boolean {
+  return allocation.deliveryDate >= today && ordersById.has(allocation.orderId);
+}
+
+function collectReleasedDates({ ordersById, today }: PlanInput): Map<string, LocalDate[]> {
+  const datesByPlantingId = new Map<string, LocalDate[]>();
+  for (const order of ordersById.values()) {
+    for (const { plantingId, deliveryDate } of order.releasedPlantings ?? []) {
+      if (deliveryDate >= today) datesByPlantingId.set(plantingId, [deliveryDate]);
+    }
+  }
+  return datesByPlantingId;
+}
+
+function createStocks(input: PlanInput, marginFactor: number): Stock[] {
+  const releasedDates = collectReleasedDates(input);
+  const stocks: Stock[] = [];
+  for (const planting of input.plantings) {
+    const crop = input.getCrop(planting.varietyId);
+    if (crop === undefined) continue;
+    const supply = createSupply(planting, crop, marginFactor);
+    const allocatedDates = new Set<LocalDate>();
+    const fixedAllocations: Allocation[] = [];
+    for (const allocation of planting.allocations) {
+      if (isManagedAllocation(allocation, input)) allocatedDates.add(allocation.deliveryDate);
+      else if (isInHarvestWindow(planting, allocation.deliveryDate)) fixedAllocations.push(allocation);
+    }
+    stocks.push({
+      ...supply,
+      trayCount: Math.max(supply.trayCount - countAllocatedTrays(supply, fixedAllocations), 0),
+      deliveryDates: allocatedDates.size > 0 ? [...allocatedDates] : (releasedDates.get(planting.id) ?? []),
+    });
+  }
+  // The oldest planting is drawn first, so a later top-up is the one that becomes surplus.
+  return stocks.sort((first, second) => compareDates(first.planting.createdAt, second.planting.createdAt));
+}
+
+/** Cut trays count only as far as they are allocated to `deliveryDate`: the rest may have been sold. */
+function getAvailableSupply(stock: Stock, deliveryDate: LocalDate): Supply {
+  const { planting, gramsPerTray, safeGramsPerTray } = stock;
+  const allocations = planting.allocations.filter((allocation) => allocation.deliveryDate === deliveryDate);
+  const limit = Math.max(countRemainingTrays(planting), countAllocatedTrays(stock, allocations));
+  return { planting, gramsPerTray, safeGramsPerTray, trayCount: Math.min(stock.trayCount, limit) };
+}
+
+/** Serves the deliveries of one crop in date order, and subtracts the trays that each takes from `stocks`. */
+function planCrop(
+  crop: Crop,
+  demandByDate: DemandByDate | undefined,
+  stocks: readonly Stock[],
+  { today, marginFactor }: { today: LocalDate; marginFactor: number },
+): Requirement[] {
+  const dates = new Set([...(demandByDate?.keys() ?? []), ...stocks.flatMap((stock) => stock.deliveryDates)]);
+  return [...dates].sort().map((deliveryDate) => {
+    const demand = demandByDate?.get(deliveryDate) ?? { grams: 0, trayCount: 0, portions: [] };
+    const linkedStocks = stocks.filter((stock) => stock.deliveryDates.includes(deliveryDate));
+    const readyStocks = linkedStocks.filter((stock) => isInHarvestWindow(stock.planting, deliveryDate));
+    const supplies = readyStocks.map((stock) => getAvailableSupply(stock, deliveryDate));
+    const mistimedSupplies = linkedStocks
+      .filter((stock) => !readyStocks.includes(stock))
+      .map((stock) => getAvailableSupply(stock, deliveryDate));
+
+    drawFromSupplies(demand, supplies, "safeGramsPerTray").amounts.forEach((amount, index) => {
+      const stock = readyStocks[index];
+      if (stock === undefined || amount.trayCount + amount.grams === 0) return;
+      const isYieldUnknown = amount.grams > 0 && stock.safeGramsPerTray === Infinity;
+      const drawnTrayCount = roundUp(amount.trayCount + amount.grams / stock.safeGramsPerTray);
+      stock.trayCount = isYieldUnknown ? 0 : stock.trayCount - drawnTrayCount;
+      stock.lastDrawDate = deliveryDate;
+    });
+    return createRequirement({ crop, deliveryDate, demand, marginFactor, supplies, mistimedSupplies }, today);
+  });
+}
+
+/** Returns the last delivery date that a sowing within the plan's weeks, or an existing planting, can serve. */
+function getLastDeliveryDate(input: PlanInput, stocks: readonly Stock[]): LocalDate {
+  const productIds = new Set<string>();
+  for (const order of input.ordersById.values()) for (const line of order.lines) productIds.add(line.productId);
+  for (const blend of input.blendsById.values()) for (const part of blend.parts) productIds.add(part.varietyId);
+  const growingDays = [...productIds].map((id) => input.getCrop(id)?.recipe.timings.harvestMinDays ?? 0);
+  const lastDate = addDays(input.today, PLAN_WEEK_COUNT * DAYS_PER_WEEK + Math.max(0, ...growingDays));
+  return stocks.flatMap((stock) => stock.deliveryDates).reduce(getLaterDate, lastDate);
+}
+
+function isIncomplete(order: Order, { blendsById, getCrop }: PlanInput): boolean {
+  return order.lines.some(({ productKind, productId }) =>
+    productKind === "variety"
+      ? getCrop(productId) === undefined
+      : (blendsById.get(productId)?.parts.some((part) => getCrop(part.varietyId) === undefined) ?? true),
+  );
+}
+
+export function createSowingPlan(input: PlanInput): SowingPlan {
+  const { today, ordersById, blendsById, getCrop } = input;
+  const marginFactor = 1 + input.safetyMarginPercent / 100;
+  const stocks = createStocks(input, marginFactor);
+  const lastDate = getLastDeliveryDate(input, stocks);
+  const demandByVarietyId = sumDemand(ordersById.values(), blendsById, today, lastDate);
+  const varietyIds = new Set([...demandByVarietyId.keys(), ...stocks.map((stock) => stock.planting.varietyId)]);
+
+  const requirements = [...varietyIds].flatMap((varietyId) => {
+    const crop = getCrop(varietyId);
+    if (crop === undefined) return [];
+    const cropStocks = stocks.filter((stock) => stock.planting.varietyId === varietyId);
+    return planCrop(crop, demandByVarietyId.get(varietyId), cropStocks, { today, marginFactor });
+  });
+  for (const stock of stocks) stock.trayCount = countUncutTrays(stock);
+
+  return {
+    today,
+    requirements: requirements.sort((first, second) => compareDates(first.id, second.id)),
+    spareStocks: stocks.filter((stock) => stock.trayCount > 0),
+    incompleteOrders: [...ordersById.values()].filter(
+      (order) => isIncomplete(order, input) && listDeliveryDates(order, today, lastDate).length > 0,
+    ),
+  };
+}

@@ -1,0 +1,122 @@
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
+
+import type { LocalDate } from "@/domain/dates/localDate";
+import { calculateMeasuredYield } from "@/domain/plantings/yieldStatistics";
+import { createCrop, type Crop } from "@/domain/sowingPlan/crop";
+import { createDraftPlantings, listCropsWithoutYield, listPlanWeeks } from "@/domain/sowingPlan/planWeek";
+import { calculateSeedGrams, isShortfall } from "@/domain/sowingPlan/requirement";
+import { createSowingPlan, type PlanInput } from "@/domain/sowingPlan/sowingPlan";
+import { listSurpluses } from "@/domain/sowingPlan/spareTrays";
+import { selectToday } from "@/store/clock/todaySlice";
+import {
+  selectFinishedPlantings,
+  selectHistoryByVarietyId,
+  selectOpenPlantings,
+} from "@/store/plantings/plantingSelectors";
+import { findLiveRecord } from "@/store/records/collectionReducer";
+import { selectTrayAreaRatio } from "@/store/settings/settingsSelectors";
+import type { RootState } from "@/store/storeTypes";
+import { selectVarietiesById } from "@/store/varieties/varietySelectors";
+
+const selectPartlyCutPlantings = createSelector(
+  [selectOpenPlantings],
+  (plantings) => plantings.filter((planting) => planting.harvests.length > 0),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+/** The returned function caches each crop, so history is read once, and only for the varieties in use. */
+export const selectCropGetter = createSelector(
+  [
+    selectVarietiesById,
+    (state: RootState) => state.varietyPreferences,
+    selectHistoryByVarietyId,
+    selectPartlyCutPlantings,
+    selectTrayAreaRatio,
+  ],
+  (varietiesById, preferences, history, partlyCutPlantings, trayAreaRatio): PlanInput["getCrop"] => {
+    const crops = new Map<string, Crop>();
+    return (varietyId) => {
+      const cachedCrop = crops.get(varietyId);
+      if (cachedCrop !== undefined) return cachedCrop;
+      const variety = varietiesById.get(varietyId);
+      if (variety === undefined) return undefined;
+      const measuredYield = calculateMeasuredYield(
+        partlyCutPlantings.filter((planting) => planting.varietyId === varietyId).concat(history.get(varietyId) ?? []),
+      );
+      const crop = createCrop(variety, findLiveRecord(preferences, varietyId), measuredYield, trayAreaRatio);
+      crops.set(varietyId, crop);
+      return crop;
+    };
+  },
+  { memoize: lruMemoize },
+);
+
+const selectFinishedForComingDeliveries = createSelector(
+  [selectFinishedPlantings, selectToday],
+  (plantings, today) =>
+    plantings.filter(
+      ({ allocations }) => allocations.length > 0 && allocations.some(({ deliveryDate }) => deliveryDate >= today),
+    ),
+);
+
+export const selectPlanInput = createSelector(
+  [
+    selectToday,
+    (state: RootState) => state.orders,
+    (state: RootState) => state.blends,
+    selectFinishedForComingDeliveries,
+    selectOpenPlantings,
+    selectCropGetter,
+    (state: RootState) => state.settings.safetyMarginPercent,
+  ],
+  (today, ordersById, blendsById, finished, open, getCrop, safetyMarginPercent): PlanInput => ({
+    today,
+    ordersById,
+    blendsById,
+    plantings: ordersById.size === 0 ? [] : finished.concat(open),
+    getCrop,
+    safetyMarginPercent,
+  }),
+  { memoize: lruMemoize },
+);
+
+export const selectSowingPlan = createSelector([selectPlanInput], createSowingPlan);
+
+export const selectPlanWeeks = createSelector([selectSowingPlan], listPlanWeeks);
+
+export const selectShortfalls = createSelector([selectSowingPlan], (plan) =>
+  plan.requirements.filter(isShortfall),
+);
+
+export const selectSurpluses = createSelector([selectSowingPlan], listSurpluses);
+
+export const selectCropsWithoutYield = createSelector([selectPlanWeeks], listCropsWithoutYield);
+
+export const selectPlanDraftsByWeek = createSelector([selectPlanWeeks], (weeks) =>
+  weeks.map((week) => createDraftPlantings(week.sowings)),
+);
+
+export const selectAllPlanDrafts = createSelector([selectPlanDraftsByWeek], (drafts) => drafts.flat());
+
+/** The trays that the plan still has to create for the seven days from today. */
+export function selectTraysToSowThisWeek(state: RootState): number {
+  return selectPlanWeeks(state)[0]?.trayCount ?? 0;
+}
+
+export interface PendingSowing {
+  varietyId: string;
+  plantDate: LocalDate;
+  seedGrams: number;
+}
+
+/** The sowings of the next four weeks that are not plantings yet. */
+export const selectPendingSowings = createSelector([selectPlanWeeks], (weeks): PendingSowing[] =>
+  weeks
+    .flatMap((week) => week.sowings)
+    .map((sowing) => ({
+      varietyId: sowing.crop.variety.id,
+      plantDate: sowing.plantDate,
+      seedGrams: calculateSeedGrams(sowing),
+    })),
+);
