@@ -31,7 +31,8 @@ interface BarChartProps {
 
 /** Returns as many evenly spaced labels as fit, including the first and the last. */
 function pickAxisLabels(bars: readonly ChartBar[], maxLabelCount: number): string[] {
-  const labelCount = [bars.length, 4, 3, 2].find((count) => count <= Math.min(maxLabelCount, bars.length)) ?? 1;
+  const labelCount =
+    [bars.length, 4, 3, 2].find((count) => count <= Math.min(maxLabelCount, bars.length)) ?? 1;
   const step = (bars.length - 1) / Math.max(labelCount - 1, 1);
   return Array.from({ length: labelCount }, (_, index) => bars[Math.round(index * step)]?.label ?? "");
 }

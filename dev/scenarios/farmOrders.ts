@@ -1,10 +1,17 @@
 import type { Random } from "@/dev/scenarios/random";
 import { createSamplePlanting, getBundledVariety } from "@/dev/scenarios/samplePlanting";
-import { addDays, DAYS_PER_WEEK, getWeekStart, type LocalDate, toLocalInstant } from "@/domain/dates/localDate";
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getWeekStart,
+  type LocalDate,
+  toLocalInstant,
+} from "@/domain/dates/localDate";
 import type { Blend } from "@/domain/orders/blend";
 import type { Order, OrderLine } from "@/domain/orders/order";
-import { addHarvest, addLoss } from "@/domain/plantings/harvests";
+import { addHarvest, addLoss, isFinished } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
+import { getStage } from "@/domain/plantings/status";
 import { calculateMeasuredYield } from "@/domain/plantings/yieldStatistics";
 import type { UserRecordLists } from "@/domain/records/collections";
 import { reallocate } from "@/domain/sowingPlan/allocations";
@@ -28,8 +35,8 @@ const BLEND_PARTS: Record<string, [name: string, percents: Record<string, number
 const STANDING_ORDERS: [string, number, Order["frequency"], Record<string, number>][] = [
   ["Harbor Bistro", WEDNESDAY, "weekly", { pea: 1000, radish: 600, "blend-house": 1000 }],
   ["Juniper Kitchen", WEDNESDAY, "weekly", { sunflower: 1500, "blend-spicy": 900 }],
-  ["Noodle Bar 88", WEDNESDAY, "weekly", { pea: 4, radish: 500 }],
-  ["Corner Grocer", MONDAY, "weekly", { sunflower: 1500, broccoli: 900, pea: 900 }],
+  ["Noodle Bar 88", WEDNESDAY, "weekly", { pea: 6, radish: 500 }],
+  ["Corner Grocer", MONDAY, "weekly", { sunflower: 1500, broccoli: 1400, pea: 1400 }],
   ["Green Press Juicery", MONDAY, "weekly", { kale: 800, sunflower: 3 }],
   ["Lakeside Catering", MONDAY, "biweekly", { "blend-spicy": 1200 }],
   ["The Copper Pot", FRIDAY, "weekly", { "blend-house": 1200, arugula: 400 }],
@@ -41,7 +48,7 @@ const STANDING_ORDERS: [string, number, Order["frequency"], Record<string, numbe
     "Saturday market",
     SATURDAY,
     "weekly",
-    { pea: 2000, sunflower: 2500, radish: 1500, "blend-house": 2000, mustard: 600 },
+    { pea: 3000, sunflower: 3500, radish: 2500, "blend-house": 3000, mustard: 900 },
   ],
 ];
 
@@ -89,31 +96,47 @@ function createCropGetter(history: readonly Planting[]): PlanInput["getCrop"] {
 }
 
 /** Returns the allocated planting for `requirement`, harvested if its delivery is past. */
-function createOrderPlantings(requirement: Requirement, input: PlanInput, today: LocalDate, random: Random): Planting[] {
+function createOrderPlantings(
+  requirement: Requirement,
+  input: PlanInput,
+  today: LocalDate,
+  random: Random,
+): Planting[] {
   const { crop, plantDate, deliveryDate, requiredTrayCount: trayCount } = requirement;
   const trayLabel = `Rack ${random.pickItem(["A", "B", "C", "D"])}${random.nextInteger(1, 6)}`;
   const fields = { id: random.nextId(), varietyId: crop.variety.id, plantDate, trayCount, trayLabel };
   const addedSupplies = [createSupply(createSamplePlanting(fields, today), crop, requirement.marginFactor)];
   const { plantings } = reallocate([{ requirement, addedSupplies }], input);
   if (deliveryDate >= today) return plantings;
-  const grams = Math.round(trayCount * (crop.planningYield?.gramsPerTray ?? 0) * (0.95 + 0.1 * random.nextFraction()));
+  const grams = Math.round(
+    trayCount * (crop.planningYield?.gramsPerTray ?? 0) * (0.95 + 0.1 * random.nextFraction()),
+  );
   const harvest = { id: random.nextId(), date: deliveryDate, trayCount, grams, isSecondCut: false };
   return plantings.map((planting) => addHarvest(planting, harvest));
 }
 
 /** Loses two trays of one growing planting, so that the plan has a shortfall to show. */
 function addMoldLoss(plantings: Planting[], today: LocalDate, random: Random): Planting[] {
-  const affected = plantings.findLast(({ plantDate, trayCount }) => plantDate < addDays(today, -3) && trayCount > 3);
+  const affected = plantings.findLast(
+    ({ plantDate, trayCount }) => plantDate < addDays(today, -3) && trayCount > 3,
+  );
   const loss = { id: random.nextId(), date: addDays(today, -1), trayCount: 2, reason: "mold" } as const;
   return plantings.map((planting) =>
     planting === affected && planting.harvests.length === 0 ? addLoss(planting, loss) : planting,
   );
 }
 
-/**
- * Adds standing orders, and replaces the latest plantings with as many that were sown for those orders.
- * Every seventh open planting stays, as trays sown by hand.
- */
+/** Returns two open plantings of each stage, and the last planned one. */
+function pickHandSownPlantings(plantings: readonly Planting[], today: LocalDate): Planting[] {
+  const open = plantings.filter((planting) => !isFinished(planting));
+  return open.filter((planting, index) => {
+    const stage = getStage(planting, today);
+    const earlierCount = open.slice(0, index).filter((other) => getStage(other, today) === stage).length;
+    return earlierCount < 2 || index === open.length - 1;
+  });
+}
+
+/** Adds standing orders, and replaces most recent plantings with as many that were sown for those orders. */
 export function addFarmOrders(records: UserRecordLists, today: LocalDate, random: Random): UserRecordLists {
   const { plantings = [] } = records;
   const startDate = addDays(today, -HISTORY_DAY_COUNT);
@@ -132,13 +155,9 @@ export function addFarmOrders(records: UserRecordLists, today: LocalDate, random
     .requirements.filter(({ plantDate }) => plantDate <= addDays(today, CREATED_DAY_COUNT))
     .flatMap((requirement) => createOrderPlantings(requirement, input, today, random));
 
-  const keptCount = Math.max(plantings.length - orderPlantings.length, 0);
-  const recentStartIndex = plantings.findIndex(({ plantDate }) => plantDate >= addDays(today, -12));
-  const handSown = plantings
-    .slice(recentStartIndex)
-    .filter((planting, index) => index % 7 === 0 && planting.harvests.length + planting.losses.length === 0)
-    .map((planting) => ({ ...planting, trayCount: Math.min(planting.trayCount, 3) }));
-  const history = plantings.slice(0, Math.max(Math.min(keptCount - handSown.length, recentStartIndex), 0));
+  const handSown = pickHandSownPlantings(plantings, today);
+  const historyCount = Math.max(plantings.length - orderPlantings.length - handSown.length, 0);
+  const history = plantings.filter((planting) => !handSown.includes(planting)).slice(0, historyCount);
   const farmPlantings = [...history, ...handSown, ...addMoldLoss(orderPlantings, today, random)];
   return { ...records, plantings: farmPlantings.slice(-plantings.length), orders, blends };
 }

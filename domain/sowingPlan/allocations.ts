@@ -49,7 +49,9 @@ function listStoredAllocations({ deliveryDate }: Requirement, supplies: readonly
 
 /** Customers who already have an allocation come first, so a new order never displaces them. */
 function copyPortionsByPriority(requirement: Requirement): Portion[] {
-  const orderIds = new Set(listStoredAllocations(requirement, requirement.supplies).map(({ orderId }) => orderId));
+  const orderIds = new Set(
+    listStoredAllocations(requirement, requirement.supplies).map(({ orderId }) => orderId),
+  );
   return requirement.demand.portions
     .map((portion) => ({ ...portion }))
     .sort((first, second) => Number(orderIds.has(second.orderId)) - Number(orderIds.has(first.orderId)));
@@ -62,7 +64,8 @@ function takeAllocations(portions: Portion[], quota: Amount, deliveryDate: strin
     const { orderId, customerName } = portion;
     const trayCount = Math.min(portion.trayCount, quota.trayCount);
     const grams = portion.grams - quota.grams < FLOAT_TOLERANCE ? portion.grams : quota.grams;
-    if (trayCount > FLOAT_TOLERANCE) allocations.push({ orderId, customerName, deliveryDate, grams: 0, trayCount });
+    if (trayCount > FLOAT_TOLERANCE)
+      allocations.push({ orderId, customerName, deliveryDate, grams: 0, trayCount });
     if (grams > MIN_ALLOCATION_GRAMS) allocations.push({ orderId, customerName, deliveryDate, grams });
     portion.trayCount -= trayCount;
     portion.grams -= grams;
@@ -85,7 +88,10 @@ export function hasUnallocatedSupply(requirement: Requirement): boolean {
 }
 
 export function involvesOrder(requirement: Requirement, orderIds: ReadonlySet<string>): boolean {
-  const stored = listStoredAllocations(requirement, [...requirement.supplies, ...requirement.mistimedSupplies]);
+  const stored = listStoredAllocations(requirement, [
+    ...requirement.supplies,
+    ...requirement.mistimedSupplies,
+  ]);
   return [...stored, ...requirement.demand.portions].some(({ orderId }) => orderIds.has(orderId));
 }
 

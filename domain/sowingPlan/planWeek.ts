@@ -1,4 +1,10 @@
-import { addDays, compareDates, DAYS_PER_WEEK, type LocalDate, toLocalInstant } from "@/domain/dates/localDate";
+import {
+  addDays,
+  compareDates,
+  DAYS_PER_WEEK,
+  type LocalDate,
+  toLocalInstant,
+} from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import { createPlanting } from "@/domain/plantings/createPlanting";
 import { MAX_TRAY_COUNT, type Planting } from "@/domain/plantings/planting";
@@ -32,7 +38,8 @@ export function listPlanWeeks({ today, requirements }: SowingPlan): PlanWeek[] {
     const startDate = addDays(today, weekIndex * DAYS_PER_WEEK);
     const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
     const due = requirements.filter(
-      (requirement) => requirement.startDate <= endDate && (weekIndex === 0 || requirement.startDate >= startDate),
+      (requirement) =>
+        requirement.startDate <= endDate && (weekIndex === 0 || requirement.startDate >= startDate),
     );
     const sowable = due
       .filter((requirement) => requirement.canSowInTime && requirement.demand.portions.length > 0)
@@ -43,7 +50,9 @@ export function listPlanWeeks({ today, requirements }: SowingPlan): PlanWeek[] {
       endDate,
       requirements: sowable,
       sowings,
-      unallocated: due.filter((requirement) => !needsSowing(requirement) && hasUnallocatedSupply(requirement)),
+      unallocated: due.filter(
+        (requirement) => !needsSowing(requirement) && hasUnallocatedSupply(requirement),
+      ),
       plantingCount: sumBy(sowings, countPlantings),
       trayCount: sumBy(sowings, (sowing) => sowing.missingTrayCount),
       seedGrams: sumBy(sowings, calculateSeedGrams),
@@ -74,7 +83,10 @@ function createSowingPlantings(sowing: Requirement, { now, createId }: PlantingF
 /** Returns the plantings that accepting `sowings` would create, for the rack forecast. */
 export function createDraftPlantings(sowings: readonly Requirement[]): Planting[] {
   return sowings.flatMap((sowing) =>
-    createSowingPlantings(sowing, { now: toLocalInstant(sowing.plantDate, "00:00"), createId: () => sowing.id }),
+    createSowingPlantings(sowing, {
+      now: toLocalInstant(sowing.plantDate, "00:00"),
+      createId: () => sowing.id,
+    }),
   );
 }
 

@@ -130,8 +130,10 @@ function planCrop(
 /** Returns the last delivery date that a sowing within the plan's weeks, or an existing planting, can serve. */
 function getLastDeliveryDate(input: PlanInput, stocks: readonly Stock[]): LocalDate {
   const productIds = new Set<string>();
-  for (const order of input.ordersById.values()) for (const line of order.lines) productIds.add(line.productId);
-  for (const blend of input.blendsById.values()) for (const part of blend.parts) productIds.add(part.varietyId);
+  for (const order of input.ordersById.values())
+    for (const line of order.lines) productIds.add(line.productId);
+  for (const blend of input.blendsById.values())
+    for (const part of blend.parts) productIds.add(part.varietyId);
   const growingDays = [...productIds].map((id) => input.getCrop(id)?.recipe.timings.harvestMinDays ?? 0);
   const lastDate = addDays(input.today, PLAN_WEEK_COUNT * DAYS_PER_WEEK + Math.max(0, ...growingDays));
   return stocks.flatMap((stock) => stock.deliveryDates).reduce(getLaterDate, lastDate);
@@ -151,7 +153,10 @@ export function createSowingPlan(input: PlanInput): SowingPlan {
   const stocks = createStocks(input, marginFactor);
   const lastDate = getLastDeliveryDate(input, stocks);
   const demandByVarietyId = sumDemand(ordersById.values(), blendsById, today, lastDate);
-  const varietyIds = new Set([...demandByVarietyId.keys(), ...stocks.map((stock) => stock.planting.varietyId)]);
+  const varietyIds = new Set([
+    ...demandByVarietyId.keys(),
+    ...stocks.map((stock) => stock.planting.varietyId),
+  ]);
 
   const requirements = [...varietyIds].flatMap((varietyId) => {
     const crop = getCrop(varietyId);

@@ -42,7 +42,9 @@ export const selectCropGetter = createSelector(
       const variety = varietiesById.get(varietyId);
       if (variety === undefined) return undefined;
       const measuredYield = calculateMeasuredYield(
-        partlyCutPlantings.filter((planting) => planting.varietyId === varietyId).concat(history.get(varietyId) ?? []),
+        partlyCutPlantings
+          .filter((planting) => planting.varietyId === varietyId)
+          .concat(history.get(varietyId) ?? []),
       );
       const crop = createCrop(variety, findLiveRecord(preferences, varietyId), measuredYield, trayAreaRatio);
       crops.set(varietyId, crop);
@@ -56,7 +58,8 @@ const selectFinishedForComingDeliveries = createSelector(
   [selectFinishedPlantings, selectToday],
   (plantings, today) =>
     plantings.filter(
-      ({ allocations }) => allocations.length > 0 && allocations.some(({ deliveryDate }) => deliveryDate >= today),
+      ({ allocations }) =>
+        allocations.length > 0 && allocations.some(({ deliveryDate }) => deliveryDate >= today),
     ),
 );
 
