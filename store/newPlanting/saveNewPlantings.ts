@@ -1,0 +1,44 @@
+import { buildPlantings, getFormRecipe, type NewPlantings } from "@/domain/newPlanting/buildPlantings";
+import type { NewPlantingValues } from "@/domain/newPlanting/formValues";
+import { getPreferenceChanges } from "@/domain/newPlanting/preferenceChanges";
+import { type ChangeReceipt, saveRecords } from "@/store/records/recordThunks";
+import { selectSettings, selectTrayAreaRatio } from "@/store/settings/settingsSelectors";
+import type { AppThunk } from "@/store/storeTypes";
+import { saveVarietyPreference } from "@/store/varieties/saveVarietyPreference";
+import { selectVarietyById, selectVarietyPreference } from "@/store/varieties/varietySelectors";
+
+/**
+ * Saves the plantings that `values` describe, and remembers adjusted days and seed for the variety.
+ * `values` must pass `createNewPlantingSchema`. The receipt covers both changes.
+ */
+export function saveNewPlantings(
+  values: NewPlantingValues,
+): AppThunk<{ plantings: NewPlantings; receipt: ChangeReceipt }> {
+  return (dispatch, getState, { clock, createId }) => {
+    const state = getState();
+    const variety = selectVarietyById(state, values.varietyId);
+    if (variety === undefined) throw new RangeError(`varietyId "${values.varietyId}" matches no variety`);
+    const { weightUnit } = selectSettings(state);
+    const trayAreaRatio = selectTrayAreaRatio(state);
+
+    const plantings = buildPlantings(values, {
+      variety,
+      trayAreaRatio,
+      weightUnit,
+      now: clock.getNow(),
+      createId,
+    });
+    const plantingReceipt = dispatch(saveRecords({ plantings }));
+
+    const preference = selectVarietyPreference(state, variety.id);
+    const changes = getPreferenceChanges(
+      getFormRecipe(values, weightUnit),
+      variety,
+      preference,
+      trayAreaRatio,
+    );
+    const preferenceReceipt =
+      Object.keys(changes).length > 0 ? dispatch(saveVarietyPreference(variety.id, changes)) : [];
+    return { plantings, receipt: [...plantingReceipt, ...preferenceReceipt] };
+  };
+}
