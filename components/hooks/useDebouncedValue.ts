@@ -1,0 +1,17 @@
+import debounce from "lodash.debounce";
+import { useEffect, useMemo, useState } from "react";
+
+const DEBOUNCE_DELAY_MS = 150;
+
+/** Returns `value` once it has stayed the same for DEBOUNCE_DELAY_MS, such as the text of a search field. */
+export function useDebouncedValue(value: string): string {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  const scheduleUpdate = useMemo(() => debounce(setDebouncedValue, DEBOUNCE_DELAY_MS), []);
+  useEffect(() => {
+    scheduleUpdate(value);
+    return () => {
+      scheduleUpdate.cancel();
+    };
+  }, [scheduleUpdate, value]);
+  return debouncedValue;
+}
