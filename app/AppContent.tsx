@@ -8,6 +8,7 @@ import { ToastHost } from "@/components/common/ToastHost";
 import { useServices } from "@/components/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/components/hooks/useStore";
 import type { StackParams } from "@/components/navigation/routes";
+import { NotificationExplanationSheet } from "@/components/notifications/NotificationExplanationSheet";
 import { RecoveryScreen } from "@/components/storage/RecoveryScreen";
 import { WriteFailureNotice } from "@/components/storage/WriteFailureNotice";
 import { FONT_MAP } from "@/components/theme/fonts";
@@ -45,6 +46,7 @@ export function AppContent({ navigationRef }: { navigationRef?: NavigationRef })
         {loadProblem === null ? (
           <WriteFailureNotice>
             <RootNavigator navigationRef={navigationRef ?? ownNavigationRef} />
+            <NotificationExplanationSheet />
           </WriteFailureNotice>
         ) : (
           <RecoveryScreen problem={loadProblem} />

@@ -2,6 +2,7 @@ import { combineReducers } from "@reduxjs/toolkit";
 
 import { todayReducer } from "@/store/clock/todaySlice";
 import { errorLogReducer } from "@/store/errors/errorLogSlice";
+import { notificationsReducer } from "@/store/notifications/notificationsSlice";
 import { storageStatusReducer } from "@/store/persistence/storageStatusSlice";
 import { createCollectionReducer } from "@/store/records/collectionReducer";
 import { settingsReducer } from "@/store/settings/settingsSlice";
@@ -19,6 +20,7 @@ export const rootReducer = combineReducers({
   settings: settingsReducer,
   sync: syncReducer,
   errorLog: errorLogReducer,
+  notifications: notificationsReducer,
   today: todayReducer,
   storageStatus: storageStatusReducer,
 });

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from "@/services/AppServices";
 import { watchToday } from "@/store/clock/watchToday";
 import { logError } from "@/store/errors/logError";
+import { watchNotificationPermissions } from "@/store/notifications/watchNotificationPermissions";
 import { startWriteRetries } from "@/store/persistence/flushStorage";
 import { loadStoredData } from "@/store/persistence/loadStoredData";
 import type { AppThunk } from "@/store/storeTypes";
@@ -14,6 +15,7 @@ export function startApp(): AppThunk<Unsubscribe> {
       }),
       dispatch(watchToday()),
       dispatch(startWriteRetries()),
+      dispatch(watchNotificationPermissions()),
     ];
     void dispatch(loadStoredData());
     return () => {
