@@ -103,9 +103,9 @@ function listRecordedHarvestJobs(planting: Planting): Job[] {
   const event = getSchedule(planting).events.find(({ type }) => type === "harvestStart");
   if (event === undefined) return [];
   return planting.harvests.map(({ id, date, trayCount }) => ({
-    ...createJob(planting, event),
+    // The event's date selects the cut that the checkbox opens.
+    ...createJob(planting, { ...event, date }),
     id: `${planting.id}:harvested:${id}`,
-    date,
     action: "harvested",
     trayCount,
   }));

@@ -2,6 +2,7 @@ import { compareDates, type LocalDate } from "@/domain/dates/localDate";
 import { isFinished } from "@/domain/plantings/harvests";
 import type { Allocation, Planting } from "@/domain/plantings/planting";
 import { getSchedule } from "@/domain/plantings/schedule";
+import { isInHarvestWindow } from "@/domain/sowingPlan/supply";
 
 export interface PackingLine {
   varietyName: string;
@@ -26,8 +27,7 @@ export interface PackingEntry extends PackingLine, Omit<PackingList, "lines"> {
 
 function isAllocationAvailable(planting: Planting, { deliveryDate }: Allocation): boolean {
   if (planting.harvests.some((harvest) => harvest.date <= deliveryDate)) return true;
-  const { harvestStart, harvestEnd } = getSchedule(planting).dates;
-  return !isFinished(planting) && harvestStart <= deliveryDate && deliveryDate <= harvestEnd;
+  return !isFinished(planting) && isInHarvestWindow(planting, deliveryDate);
 }
 
 /** Lists each allocation on its delivery day, and also on the harvest day when that is earlier. */

@@ -1,3 +1,4 @@
+import type { DateRange } from "@/domain/calendar/periods";
 import { listDates, type LocalDate } from "@/domain/dates/localDate";
 import { compareJobs, type Job, listOverdueJobs } from "@/domain/workSheet/jobs";
 import { buildPackingLists, type PackingList } from "@/domain/workSheet/packingLists";
@@ -15,11 +16,6 @@ export interface WorkSheet {
   /** The overdue jobs that precede `days`. Empty unless `days` includes today. */
   overdueJobs: Job[];
   days: WorkDay[];
-}
-
-export interface DateRange {
-  startDate: LocalDate;
-  dayCount: number;
 }
 
 export function buildWorkDay(index: WorkIndex, date: LocalDate, includesReadyToCut: boolean): WorkDay {
@@ -49,4 +45,8 @@ export function buildWorkSheet(index: WorkIndex, range: DateRange, today: LocalD
 
 export function hasWork(day: WorkDay): boolean {
   return day.jobs.length > 0 || day.packingLists.length > 0;
+}
+
+export function isWorkSheetEmpty({ overdueJobs, days }: WorkSheet): boolean {
+  return overdueJobs.length === 0 && !days.some(hasWork);
 }

@@ -1,0 +1,33 @@
+import type { LocalDate } from "@/domain/dates/localDate";
+import type { JobGroup } from "@/domain/workSheet/jobGroups";
+import { isJobOverdue } from "@/domain/workSheet/jobs";
+import type { PackingLine } from "@/domain/workSheet/packingLists";
+import type { Formatters } from "@/i18n/formatters";
+import { i18n } from "@/i18n/i18n";
+
+/** A longer name keeps its case, because it may start with a proper noun, as "Thai basil" does. */
+function toSentenceName(varietyName: string): string {
+  return /^[A-Z][a-z]+$/.test(varietyName) ? varietyName.toLowerCase() : varietyName;
+}
+
+/** Returns a sentence such as "Soak 1.2 kg of pea for 6 trays". */
+export function describeJobGroup(group: JobGroup, today: LocalDate, { formatWeight }: Formatters): string {
+  const values = {
+    variety: toSentenceName(group.varietyName),
+    trays: i18n.t("steps:trayCount", { count: group.trayCount }),
+    seed: formatWeight(group.seedGrams),
+  };
+  const isHarvest = group.action === "harvestStart" || group.action === "harvestEnd";
+  return isHarvest && group.jobs.every((job) => isJobOverdue(job, today))
+    ? i18n.t("workSheet:overdueHarvest", values)
+    : i18n.t(`workSheet:group.${group.action}`, values);
+}
+
+/** Returns a weight, a number of whole trays, or both. */
+export function describePackingAmount({ grams, trayCount }: PackingLine, formatters: Formatters): string {
+  const weight = formatters.formatWeight(grams);
+  if (trayCount === 0) return weight;
+  const amount = formatters.formatNumber(trayCount, 2);
+  const trays = i18n.t("workSheet:packing.wholeTrays", { count: trayCount, amount });
+  return grams > 0 ? `${weight} + ${trays}` : trays;
+}

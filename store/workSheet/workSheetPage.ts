@@ -1,0 +1,96 @@
+import { escape } from "html-escaper";
+
+import type { LocalDate } from "@/domain/dates/localDate";
+import { groupJobs, listTrayLabels } from "@/domain/workSheet/jobGroups";
+import type { Job } from "@/domain/workSheet/jobs";
+import type { PackingList } from "@/domain/workSheet/packingLists";
+import { hasWork, type WorkDay, type WorkSheet } from "@/domain/workSheet/workSheet";
+import type { Formatters } from "@/i18n/formatters";
+import { i18n } from "@/i18n/i18n";
+import { describeJobGroup, describePackingAmount } from "@/i18n/workSheetText";
+
+interface PageOptions {
+  today: LocalDate;
+  formatters: Formatters;
+}
+
+// The page sets no color, so it prints in black whatever the app's theme is.
+const STYLES = `
+@page { margin: 14mm; }
+body { font: 11pt/1.35 system-ui, sans-serif; margin: 0; overflow-wrap: anywhere; }
+header { display: flex; justify-content: space-between; align-items: baseline; border-bottom: 2pt solid; }
+h1 { font-size: 20pt; margin: 0 0 4pt; }
+h2 { font-size: 13pt; margin: 16pt 0 2pt; break-after: avoid; }
+h3 { font-size: 11pt; margin: 10pt 0 4pt; break-after: avoid; }
+h4 { margin: 0; }
+table { width: 100%; border-collapse: collapse; }
+tr, article { break-inside: avoid; }
+th { font-size: 8.5pt; text-align: left; }
+th, td { padding: 4pt 8pt 4pt 0; border-bottom: 0.5pt solid; vertical-align: top; }
+small { display: block; }
+.checkbox { width: 12pt; }
+.checkbox span { display: block; width: 11pt; height: 11pt; margin-top: 1pt; border: 1pt solid; line-height: 11pt; text-align: center; }
+.job { width: 54%; }
+.labels { width: 24%; }
+.amount { padding-right: 0; text-align: right; font-weight: bold; }
+.packing { display: grid; grid-template-columns: 1fr 1fr; gap: 8pt; }
+article { padding: 6pt 8pt; border: 1pt solid; border-radius: 4pt; }
+article td { padding-bottom: 0; border: 0; }
+`;
+
+function renderCheckboxCell(isChecked: boolean): string {
+  return `<td class="checkbox"><span>${isChecked ? "✓" : ""}</span></td>`;
+}
+
+function renderJobTable(jobs: readonly Job[], { today, formatters }: PageOptions): string {
+  if (jobs.length === 0) return "";
+  // Done jobs get rows of their own, so that every total and tray label belongs to its checkbox.
+  const groups = [false, true].flatMap((isDone) =>
+    groupJobs(jobs.filter((job) => job.event.done === isDone)),
+  );
+  const rows = groups.map(
+    (group) => `<tr>${renderCheckboxCell(group.doneCount > 0)}
+<td class="job">${escape(describeJobGroup(group, today, formatters))}</td>
+<td class="labels">${escape(listTrayLabels(group).join(", "))}</td><td></td></tr>`,
+  );
+  const headings = (["job", "trays", "notes"] as const).map(
+    (column) => `<th>${escape(i18n.t(`workSheet:page.${column}`))}</th>`,
+  );
+  return `<table><thead><tr><th></th>${headings.join("")}</tr></thead><tbody>${rows.join("")}</tbody></table>`;
+}
+
+function renderPackingList(
+  { customerName, deliveryDate, lines }: PackingList,
+  formatters: Formatters,
+): string {
+  const warning = `<small>${escape(i18n.t("workSheet:packing.unavailable"))}</small>`;
+  const rows = lines.map(
+    (
+      line,
+    ) => `<tr>${renderCheckboxCell(false)}<td>${escape(line.varietyName)}${line.isAvailable ? "" : warning}</td>
+<td class="amount">${escape(describePackingAmount(line, formatters))}</td></tr>`,
+  );
+  const delivery = i18n.t("workSheet:packing.delivery", { date: formatters.formatDate(deliveryDate) });
+  return `<article><h4>${escape(customerName)}</h4><small>${escape(delivery)}</small>
+<table>${rows.join("")}</table></article>`;
+}
+
+function renderDay({ date, jobs, packingLists }: WorkDay, options: PageOptions): string {
+  const lists = packingLists.map((list) => renderPackingList(list, options.formatters)).join("");
+  const packing = `<h3>${escape(i18n.t("workSheet:packing.title"))}</h3><div class="packing">${lists}</div>`;
+  return `<h2>${escape(options.formatters.formatLongDate(date))}</h2>
+${renderJobTable(jobs, options)}${lists === "" ? "" : packing}`;
+}
+
+/** Returns a self-contained HTML page. */
+export function renderWorkSheetPage({ overdueJobs, days }: WorkSheet, options: PageOptions): string {
+  const title = escape(i18n.t("workSheet:title"));
+  const overdue = `<h2>${escape(i18n.t("steps:overdue"))}</h2>${renderJobTable(overdueJobs, options)}`;
+  const boundaryDates = new Set([days[0], days.at(-1)].flatMap((day) => day?.date ?? []));
+  const dateRange = [...boundaryDates].map(options.formatters.formatDateWithYear).join(" – ");
+  const daySections = days.filter(hasWork).map((day) => renderDay(day, options));
+  return `<!doctype html><html lang="en"><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width"><title>${title}</title><style>${STYLES}</style></head>
+<body><header><h1>${title}</h1><span>${escape(dateRange)}</span></header>
+${overdueJobs.length > 0 ? overdue : ""}${daySections.join("")}</body></html>`;
+}
