@@ -1,7 +1,155 @@
-import type { ReactElement } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { Chip } from "@/components/common/Chip";
+import { EmptyState } from "@/components/common/EmptyState";
+import { IconButton } from "@/components/common/IconButton";
+import { ListRow } from "@/components/common/ListRow";
 import { Screen } from "@/components/common/Screen";
+import { SearchField } from "@/components/common/SearchField";
+import { TabHeader } from "@/components/common/TabHeader";
+import { useAnnouncement } from "@/components/common/useAnnouncement";
+import { HandbookFilterChips } from "@/components/handbook/HandbookFilterChips";
+import { VarietyRow } from "@/components/handbook/VarietyRow";
+import { useDebouncedValue } from "@/components/hooks/useDebouncedValue";
+import { useAppSelector } from "@/components/hooks/useStore";
+import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
+import { useAppNavigation } from "@/components/navigation/routes";
+import {
+  type HandbookSort,
+  hasActiveFilter,
+  listHandbookVarieties,
+  NO_FILTERS,
+} from "@/domain/varieties/handbookFilter";
+import type { Variety } from "@/domain/varieties/variety";
+import { selectVarietySearchIndex } from "@/store/varieties/varietySearchSelectors";
+
+function renderVariety({ item }: { item: Variety }): ReactElement {
+  return <VarietyRow variety={item} />;
+}
 
 export default function HandbookScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation("handbook");
+  const navigation = useAppNavigation();
+  const listRef = useRef<FlashListRef<Variety>>(null);
+  const index = useAppSelector(selectVarietySearchIndex);
+  const [searchText, setSearchText] = useState("");
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [sort, setSort] = useState<HandbookSort>("name");
+  const query = useDebouncedValue(searchText.trim());
+  const varieties = useMemo(
+    () => listHandbookVarieties(index, { query, filters, sort }),
+    [index, query, filters, sort],
+  );
+  const isFiltered = hasActiveFilter(filters);
+  const isNarrowed = isFiltered || query !== "";
+  const caption = isNarrowed
+    ? t("list.matchCount", { count: varieties.length, totalCount: index.length })
+    : t("list.caption", { count: index.length });
+  useAnnouncement(isNarrowed ? caption : undefined);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  const listHeader = (
+    <View className="gap-1.5 pb-2.5">
+      <HandbookFilterChips
+        filters={filters}
+        onChange={setFilters}
+        sortChip={
+          <Chip
+            icon="swap-vertical"
+            label={t(`sort.${sort}`)}
+            accessibilityLabel={t(`sort.toggleLabel.${sort}`)}
+            onPress={() => {
+              setSort(sort === "name" ? "harvestDays" : "name");
+            }}
+          />
+        }
+      />
+      {!isNarrowed && (
+        <Card padding="rows">
+          <ListRow
+            icon="book-open-page-variant"
+            title={t("list.guideTitle")}
+            subtitle={t("list.guideSubtitle")}
+            onPress={() => {
+              navigation.navigate("Guide");
+            }}
+          />
+        </Card>
+      )}
+    </View>
+  );
+
+  const noMatch = (
+    <View className="pb-4">
+      <EmptyState
+        illustration={<SpotIllustration name="noMatch" />}
+        title={query === "" ? t("noMatch.title") : t("noMatch.titleWithQuery", { query })}
+        message={t(isFiltered ? "noMatch.filteredMessage" : "noMatch.message")}
+        action={{
+          label: t("addPlant"),
+          accessibilityLabel: query === "" ? undefined : t("noMatch.addNamed", { query }),
+          icon: "plus",
+          onPress: () => {
+            navigation.navigate("VarietyEditor", { name: query });
+          },
+        }}
+      />
+      {isFiltered && (
+        <Button
+          variant="text"
+          label={t("noMatch.clearFilters")}
+          onPress={() => {
+            setFilters(NO_FILTERS);
+          }}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      isPadded={false}
+      header={
+        <TabHeader
+          title={t("title")}
+          caption={caption}
+          action={
+            <IconButton
+              icon="plus"
+              variant="primary"
+              label={t("addPlant")}
+              onPress={() => {
+                navigation.navigate("VarietyEditor");
+              }}
+            />
+          }
+        />
+      }
+    >
+      <View className="px-5 pb-1.5 pt-1">
+        <SearchField label={t("list.search")} value={searchText} onChangeText={setSearchText} />
+      </View>
+      <FlashList
+        ref={listRef}
+        data={varieties}
+        renderItem={renderVariety}
+        keyExtractor={(variety) => variety.id}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={noMatch}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 12 }}
+      />
+    </Screen>
+  );
 }
