@@ -90,7 +90,7 @@ export default function HandbookScreen(): ReactElement {
   const noMatch = (
     <View className="pb-4">
       <EmptyState
-        illustration={<SpotIllustration name="noMatch" />}
+        illustration={<SpotIllustration name="search" />}
         title={query === "" ? t("noMatch.title") : t("noMatch.titleWithQuery", { query })}
         message={t(isFiltered ? "noMatch.filteredMessage" : "noMatch.message")}
         action={{

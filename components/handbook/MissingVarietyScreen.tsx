@@ -15,7 +15,7 @@ export function MissingVarietyScreen(): ReactElement {
     <Screen header={<Header />}>
       {isFocused && (
         <EmptyState
-          illustration={<SpotIllustration name="noMatch" />}
+          illustration={<SpotIllustration name="search" />}
           title={t("missing.title")}
           message={t("missing.message")}
         />
