@@ -5,11 +5,13 @@ import { gramsSchema, trayLabelSchema } from "@/domain/plantings/planting";
 import { dateTimeSchema, idSchema } from "@/domain/records/record";
 import { nameSchema } from "@/domain/varieties/variety";
 
-const MAX_URL_LENGTH = 2000;
+export const MAX_URL_LENGTH = 2000;
+const MAX_LOT_GRAMS = 10_000_000;
 
 export const priceSchema = z.number({ error: "priceRange" }).nonnegative().max(100_000_000);
 
-const purchaseSchema = z.object({
+/** Each purchase is one lot of seed. */
+export const purchaseSchema = z.object({
   id: idSchema,
   date: localDateSchema,
   grams: gramsSchema,
@@ -18,19 +20,21 @@ const purchaseSchema = z.object({
   price: priceSchema.optional(),
 });
 
-const correctionSchema = z.object({
+/** A lot's measured weight. It replaces the balance computed up to that moment. */
+export const correctionSchema = z.object({
   id: idSchema,
   purchaseId: idSchema,
   date: localDateSchema,
-  /** Added to the purchase's balance. Negative for spilled or missing seed. */
-  grams: z.number(),
+  /** Orders the correction among the plantings of the same date. */
+  recordedAt: dateTimeSchema,
+  remainingGrams: z.number({ error: "seedSources:errors.remainingWeightRange" }).nonnegative().max(MAX_LOT_GRAMS),
 });
 
 export const seedSourceSchema = z.object({
   id: idSchema,
   varietyId: idSchema.optional(),
   supplierName: nameSchema,
-  /** Empty when the supplier has no link. */
+  /** Empty when the supplier has no link. Another device may store any text: open it through `parseLink`. */
   url: z.string().max(MAX_URL_LENGTH, { error: "urlInvalid" }),
   isAffiliate: z.boolean(),
   pricePerUnit: priceSchema.optional(),

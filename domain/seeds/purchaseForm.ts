@@ -1,0 +1,42 @@
+import { z } from "zod";
+
+import { roundToDecimals } from "@/domain/numbers/arithmetic";
+import { numberInputSchema } from "@/domain/numbers/numberInput";
+import { GRAMS_PER_KILOGRAM, GRAMS_PER_OUNCE, GRAMS_PER_POUND, type WeightUnit } from "@/domain/numbers/weight";
+import { correctionSchema, type Purchase, purchaseSchema } from "@/domain/seeds/seedSource";
+import { priceInputSchema, shortTextInputSchema } from "@/domain/seeds/seedSourceForm";
+
+/** Suppliers sell in all four, whichever unit the grower weighs in. */
+export const BAG_UNITS = ["g", "kg", "oz", "lb"] as const;
+
+const GRAMS_PER_BAG_UNIT = { g: 1, kg: GRAMS_PER_KILOGRAM, oz: GRAMS_PER_OUNCE, lb: GRAMS_PER_POUND };
+
+const bagWeightInputSchema = z.object({ amount: z.string(), unit: z.enum(BAG_UNITS) });
+
+export type BagWeightInput = z.infer<typeof bagWeightInputSchema>;
+
+export function toBagWeightInput(grams: number | undefined, weightUnit: WeightUnit): BagWeightInput {
+  if (grams === undefined) return { amount: "", unit: weightUnit };
+  const unit = weightUnit === "oz" && grams >= GRAMS_PER_POUND ? "lb" : weightUnit;
+  return { amount: String(roundToDecimals(grams / GRAMS_PER_BAG_UNIT[unit], 2)), unit };
+}
+
+const bagGramsSchema = bagWeightInputSchema.transform(({ amount, unit }, context) => {
+  const result = numberInputSchema.safeParse(amount);
+  if (result.success) return result.data === undefined ? undefined : result.data * GRAMS_PER_BAG_UNIT[unit];
+  for (const { message } of result.error.issues) context.issues.push({ code: "custom", input: amount, message });
+  return z.NEVER;
+});
+
+export const purchaseFormSchema = z.object({
+  grams: bagGramsSchema.pipe(purchaseSchema.shape.grams),
+  lotNumber: shortTextInputSchema,
+  date: purchaseSchema.shape.date,
+  price: priceInputSchema,
+});
+
+export const correctionFormSchema = z.object({
+  remainingGrams: bagGramsSchema.pipe(correctionSchema.shape.remainingGrams),
+});
+
+export type PurchaseFields = Omit<Purchase, "id">;

@@ -1,0 +1,26 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { groupByVariety } from "@/domain/seeds/groupByVariety";
+import { calculateSeedPrices } from "@/domain/seeds/seedPrices";
+import type { SeedSource } from "@/domain/seeds/seedSource";
+import { findLiveRecord, listLiveRecords } from "@/store/records/collectionReducer";
+import type { RootState } from "@/store/storeTypes";
+
+const NO_SOURCES: readonly SeedSource[] = [];
+
+export const selectSeedSources = createSelector([(state: RootState) => state.seedSources], (sources) =>
+  listLiveRecords(sources),
+);
+
+export function selectSeedSourceById(state: RootState, seedSourceId: string): SeedSource | undefined {
+  return findLiveRecord(state.seedSources, seedSourceId);
+}
+
+export const selectSeedSourcesByVarietyId = createSelector([selectSeedSources], (sources) => groupByVariety(sources));
+
+export function selectVarietySeedSources(state: RootState, varietyId: string): readonly SeedSource[] {
+  return selectSeedSourcesByVarietyId(state).get(varietyId) ?? NO_SOURCES;
+}
+
+/** The argument of `getSeedPricePerGram`. */
+export const selectSeedPrices = createSelector([selectSeedSources], calculateSeedPrices);
