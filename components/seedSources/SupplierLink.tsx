@@ -24,7 +24,15 @@ interface SupplierLinkProps {
 }
 
 /** A row that opens `url` in the system browser. Every supplier link goes through it, for the disclosure. */
-export function SupplierLink({ url, isAffiliate, disclosure, title, subtitle, icon, action }: SupplierLinkProps): ReactElement {
+export function SupplierLink({
+  url,
+  isAffiliate,
+  disclosure,
+  title,
+  subtitle,
+  icon,
+  action,
+}: SupplierLinkProps): ReactElement {
   const { t } = useTranslation("seedSources");
   const { links } = useServices();
   const { showToast } = useToast();
@@ -33,7 +41,11 @@ export function SupplierLink({ url, isAffiliate, disclosure, title, subtitle, ic
 
   function openLink(): void {
     if (link === undefined) showToast({ message: t("link.refused"), tone: "danger" });
-    else runTask(() => links.openUrl(link.url), { context: "seedSources.openLink", failureMessage: t("link.failed") });
+    else
+      runTask(() => links.openUrl(link.url), {
+        context: "seedSources.openLink",
+        failureMessage: t("link.failed"),
+      });
   }
 
   return (

@@ -24,7 +24,10 @@ export function useSeedText(): SeedText {
     formatLotBalance: ({ remainingGrams, purchase }) =>
       remainingGrams === 0
         ? t("lot.usedUp", { total: formatWeight(purchase.grams) })
-        : t("lot.remaining", { remaining: formatWeight(remainingGrams), total: formatWeight(purchase.grams) }),
+        : t("lot.remaining", {
+            remaining: formatWeight(remainingGrams),
+            total: formatWeight(purchase.grams),
+          }),
     formatPurchase: ({ date, price }) =>
       joinDetails([
         t("purchase.bought", { date: formatDateWithYear(date) }),

@@ -14,7 +14,8 @@ export function useSourceSummary(source: SeedSource): { balanceText?: string; pr
   const { formatUnitPrice } = useSeedText();
   const remainingGrams = useAppSelector((state) => sumRemainingGrams(selectSourceLots(state, source)));
   return {
-    balanceText: source.purchases.length > 0 ? t("stock.left", { weight: formatWeight(remainingGrams) }) : undefined,
+    balanceText:
+      source.purchases.length > 0 ? t("stock.left", { weight: formatWeight(remainingGrams) }) : undefined,
     priceText: formatUnitPrice(source),
   };
 }

@@ -55,7 +55,8 @@ function createSampleSource(
   groups.forEach((group, index) => {
     const isCurrent = index === groups.length - 1;
     const sown = group.filter((planting) => isSeedTaken(planting, today));
-    const neededGrams = sumBy(sown, getTotalSeedGrams) + (isCurrent ? getSpareGrams(varietyId, group, today) : 0);
+    const neededGrams =
+      sumBy(sown, getTotalSeedGrams) + (isCurrent ? getSpareGrams(varietyId, group, today) : 0);
     const grams = Math.max(Math.ceil(neededGrams / BAG_STEP_GRAMS), 1) * BAG_STEP_GRAMS;
     const purchase = {
       id: `${varietyId}-lot-${groups.length - index}`,
@@ -70,13 +71,23 @@ function createSampleSource(
 
     const date = sown.at(-1)?.plantDate ?? today;
     const recordedAt = toLocalInstant(date, "08:00").toISOString();
-    source.corrections.push({ id: random.nextId(), purchaseId: purchase.id, date, recordedAt, remainingGrams: 0 });
+    source.corrections.push({
+      id: random.nextId(),
+      purchaseId: purchase.id,
+      date,
+      recordedAt,
+      remainingGrams: 0,
+    });
   });
   return source;
 }
 
 /** Adds the source "seeds-VARIETY" for each variety. Its current lot is the purchase "VARIETY-lot-1". */
-export function addFarmSeedSources(records: UserRecordLists, today: LocalDate, random: Random): UserRecordLists {
+export function addFarmSeedSources(
+  records: UserRecordLists,
+  today: LocalDate,
+  random: Random,
+): UserRecordLists {
   const { plantings = [] } = records;
   const context: SampleContext = { today, random, seedLots: new Map() };
   const sorted = [...plantings].sort((first, second) => compareDates(first.plantDate, second.plantDate));

@@ -47,7 +47,9 @@ function isRecordedBefore(correction: Correction, use: SeedUse): boolean {
 }
 
 export function compareCorrections(first: Correction, second: Correction): number {
-  return compareDates(first.date, second.date) || Date.parse(first.recordedAt) - Date.parse(second.recordedAt);
+  return (
+    compareDates(first.date, second.date) || Date.parse(first.recordedAt) - Date.parse(second.recordedAt)
+  );
 }
 
 /**
@@ -59,9 +61,12 @@ export function compareCorrections(first: Correction, second: Correction): numbe
 export function calculateLotBalances(sources: readonly SeedSource[], uses: readonly SeedUse[]): LotBalance[] {
   const lots = sources
     .flatMap((source) =>
-      source.purchases.map(
-        (purchase): LotBalance => ({ source, purchase, remainingGrams: purchase.grams, inferredPlantingIds: [] }),
-      ),
+      source.purchases.map((purchase): LotBalance => ({
+        source,
+        purchase,
+        remainingGrams: purchase.grams,
+        inferredPlantingIds: [],
+      })),
     )
     .sort((first, second) => compareDates(first.purchase.date, second.purchase.date));
   if (lots.length === 0) return lots;

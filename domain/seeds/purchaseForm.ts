@@ -2,7 +2,12 @@ import { z } from "zod";
 
 import { roundToDecimals } from "@/domain/numbers/arithmetic";
 import { numberInputSchema } from "@/domain/numbers/numberInput";
-import { GRAMS_PER_KILOGRAM, GRAMS_PER_OUNCE, GRAMS_PER_POUND, type WeightUnit } from "@/domain/numbers/weight";
+import {
+  GRAMS_PER_KILOGRAM,
+  GRAMS_PER_OUNCE,
+  GRAMS_PER_POUND,
+  type WeightUnit,
+} from "@/domain/numbers/weight";
 import { correctionSchema, type Purchase, purchaseSchema } from "@/domain/seeds/seedSource";
 import { priceInputSchema, shortTextInputSchema } from "@/domain/seeds/seedSourceForm";
 
@@ -24,7 +29,8 @@ export function toBagWeightInput(grams: number | undefined, weightUnit: WeightUn
 const bagGramsSchema = bagWeightInputSchema.transform(({ amount, unit }, context) => {
   const result = numberInputSchema.safeParse(amount);
   if (result.success) return result.data === undefined ? undefined : result.data * GRAMS_PER_BAG_UNIT[unit];
-  for (const { message } of result.error.issues) context.issues.push({ code: "custom", input: amount, message });
+  for (const { message } of result.error.issues)
+    context.issues.push({ code: "custom", input: amount, message });
   return z.NEVER;
 });
 

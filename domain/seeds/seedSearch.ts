@@ -6,7 +6,9 @@ import type { Variety } from "@/domain/varieties/variety";
 /** `lots` is oldest first. Returns those with seed left in that order, then the empty ones, newest first. */
 export function searchLots(lots: readonly LotBalance[], query: string): LotBalance[] {
   const isMatch = createSearchMatcher(query);
-  const matches = lots.filter((lot) => isMatch(normalizeText(`${lot.purchase.lotNumber} ${lot.source.supplierName}`)));
+  const matches = lots.filter((lot) =>
+    isMatch(normalizeText(`${lot.purchase.lotNumber} ${lot.source.supplierName}`)),
+  );
   return [
     ...matches.filter((lot) => lot.remainingGrams > 0),
     ...matches.filter((lot) => lot.remainingGrams === 0).reverse(),

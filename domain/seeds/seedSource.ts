@@ -27,7 +27,10 @@ export const correctionSchema = z.object({
   date: localDateSchema,
   /** Orders the correction among the plantings of the same date. */
   recordedAt: dateTimeSchema,
-  remainingGrams: z.number({ error: "seedSources:errors.remainingWeightRange" }).nonnegative().max(MAX_LOT_GRAMS),
+  remainingGrams: z
+    .number({ error: "seedSources:errors.remainingWeightRange" })
+    .nonnegative()
+    .max(MAX_LOT_GRAMS),
 });
 
 export const seedSourceSchema = z.object({

@@ -54,6 +54,5 @@ export function getPlantingDemand(planting: Planting, today: LocalDate): SeedDem
 }
 
 export function compareSeedUses(first: SeedUse, second: SeedUse): number {
-  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
-  return compareDates(first.createdAt, second.createdAt);
+  return compareDates(first.date, second.date) || compareDates(first.createdAt, second.createdAt);
 }

@@ -16,7 +16,9 @@ export function selectSeedSourceById(state: RootState, seedSourceId: string): Se
   return findLiveRecord(state.seedSources, seedSourceId);
 }
 
-export const selectSeedSourcesByVarietyId = createSelector([selectSeedSources], (sources) => groupByVariety(sources));
+export const selectSeedSourcesByVarietyId = createSelector([selectSeedSources], (sources) =>
+  groupByVariety(sources),
+);
 
 export function selectVarietySeedSources(state: RootState, varietyId: string): readonly SeedSource[] {
   return selectSeedSourcesByVarietyId(state).get(varietyId) ?? NO_SOURCES;

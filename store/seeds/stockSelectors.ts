@@ -12,7 +12,9 @@ import type { RootState } from "@/store/storeTypes";
 
 const selectDemandsByVarietyId = createSelector([selectOpenPlantings, selectToday], (plantings, today) =>
   groupByVariety(
-    plantings.filter((planting) => !isSeedTaken(planting, today)).map((planting) => getPlantingDemand(planting, today)),
+    plantings
+      .filter((planting) => !isSeedTaken(planting, today))
+      .map((planting) => getPlantingDemand(planting, today)),
   ),
 );
 
@@ -35,7 +37,10 @@ export const selectStockForecasts = createSelector(
   },
 );
 
-export function selectStockForecast(state: RootState, varietyId: string | undefined): StockForecast | undefined {
+export function selectStockForecast(
+  state: RootState,
+  varietyId: string | undefined,
+): StockForecast | undefined {
   return varietyId === undefined ? undefined : selectStockForecasts(state).get(varietyId);
 }
 
