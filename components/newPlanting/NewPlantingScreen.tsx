@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
@@ -82,6 +83,19 @@ export default function NewPlantingScreen({ route }: ScreenProps<"NewPlanting">)
         label={t("trayLabel")}
         placeholder={t("trayLabelPlaceholder")}
       />
+      {variety && plantings ? (
+        <>
+          <SchedulePreview planting={plantings[0]} />
+          <View>
+            <AdjustSection form={form} handbookRecipe={getRecipe(variety, undefined, trayAreaRatio)} />
+            <Divider />
+            <RepeatSection form={form} plantings={plantings} />
+            <Divider />
+          </View>
+        </>
+      ) : (
+        <Banner tone="neutral" icon="calendar-clock" message={t("preview.empty")} />
+      )}
       <FormTextField
         control={control}
         name="notes"
@@ -89,18 +103,6 @@ export default function NewPlantingScreen({ route }: ScreenProps<"NewPlanting">)
         placeholder={t("common:optional")}
         multiline
       />
-      {variety && plantings ? (
-        <>
-          <SchedulePreview planting={plantings[0]} />
-          <Card padding="rows">
-            <AdjustSection form={form} handbookRecipe={getRecipe(variety, undefined, trayAreaRatio)} />
-            <Divider />
-            <RepeatSection form={form} plantings={plantings} />
-          </Card>
-        </>
-      ) : (
-        <Banner tone="neutral" icon="calendar-clock" message={t("preview.empty")} />
-      )}
       {leaveDialog}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { type LocalDate, toLocalDate } from "@/domain/dates/localDate";
 import {
   getFirstPlantDate,
   getPresoakChoice,
+  isBackDated,
   type NewPlantingValues,
   parseSeedGrams,
 } from "@/domain/newPlanting/formValues";
@@ -40,6 +41,7 @@ export function buildPlantings(values: NewPlantingValues, context: BuildContext)
   const today = toLocalDate(now);
   const firstDate = getFirstPlantDate(values, today);
   const isSeries = values.isRepeated && findRepeatError(firstDate, values.repeat, today) === undefined;
+  const checksPastSteps = values.checksPastSteps && isBackDated(values, today);
   const sharedFields = {
     variety,
     trayAreaRatio,
@@ -54,7 +56,7 @@ export function buildPlantings(values: NewPlantingValues, context: BuildContext)
   function buildPlanting(plantDate: LocalDate, presoakChoice: PresoakChoice | null): Planting {
     const created = createPlanting({ ...sharedFields, id: createId(), plantDate }, now);
     const planting = applyPresoakChoice(created, presoakChoice, { now, today });
-    return values.checksPastSteps && plantDate < today ? checkPastEvents(planting, today) : planting;
+    return checksPastSteps && plantDate < today ? checkPastEvents(planting, today) : planting;
   }
 
   const laterDates = isSeries ? listSeriesDates(firstDate, values.repeat).slice(1) : [];
