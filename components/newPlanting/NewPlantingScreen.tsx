@@ -24,6 +24,8 @@ import { RepeatSection } from "@/components/newPlanting/RepeatSection";
 import { SchedulePreview } from "@/components/newPlanting/SchedulePreview";
 import { useNewPlantingForm } from "@/components/newPlanting/useNewPlantingForm";
 import { useSaveNewPlantings } from "@/components/newPlanting/useSaveNewPlantings";
+import { CapacityWarning } from "@/components/rack/CapacityWarning";
+import { SeedLotField } from "@/components/seedSources/SeedLotField";
 import { VarietyField } from "@/components/varieties/VarietyField";
 import { isBackDated } from "@/domain/newPlanting/formValues";
 import { buildDraftPlantings } from "@/domain/newPlanting/preview";
@@ -39,7 +41,7 @@ export default function NewPlantingScreen({ route }: ScreenProps<"NewPlanting">)
   const form = useNewPlantingForm(route.params ?? {});
   const { control, values, errors, today, changeValues } = form;
   const { leaveDialog, allowLeave } = useLeaveConfirmation(form.isDirty);
-  const savePlantings = useSaveNewPlantings(form, allowLeave);
+  const savePlantings = useSaveNewPlantings(form, allowLeave, route.params?.plantDate);
   const variety = useAppSelector((state) => selectVarietyById(state, values.varietyId));
   const trayAreaRatio = useAppSelector(selectTrayAreaRatio);
   const plantings =
@@ -65,6 +67,7 @@ export default function NewPlantingScreen({ route }: ScreenProps<"NewPlanting">)
         />
       )}
       <DateFields form={form} />
+      {plantings && <CapacityWarning plantings={plantings} />}
       {plantings && values.timings.presoakHours > 0 && <PresoakField form={form} planting={plantings[0]} />}
       {isBackDated(values, today) && (
         <Card padding="rows">
@@ -96,6 +99,11 @@ export default function NewPlantingScreen({ route }: ScreenProps<"NewPlanting">)
       ) : (
         <Banner tone="neutral" icon="calendar-clock" message={t("preview.empty")} />
       )}
+      <SeedLotField
+        varietyId={values.varietyId}
+        value={values.seedLot ?? undefined}
+        onChange={(seedLot) => changeValues({ seedLot: seedLot ?? null })}
+      />
       <FormTextField
         control={control}
         name="notes"

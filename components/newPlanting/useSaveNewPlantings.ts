@@ -6,12 +6,17 @@ import { useAppDispatch } from "@/components/hooks/useStore";
 import { useUndoToast } from "@/components/hooks/useUndoToast";
 import { useAppNavigation } from "@/components/navigation/routes";
 import type { NewPlantingForm } from "@/components/newPlanting/useNewPlantingForm";
+import type { LocalDate } from "@/domain/dates/localDate";
 import type { NewPlantingValues } from "@/domain/newPlanting/formValues";
-import { getFirstVisibleDate } from "@/domain/newPlanting/preview";
 import { saveNewPlantings } from "@/store/newPlanting/saveNewPlantings";
+import { offerNotificationsAfterSave } from "@/store/notifications/permissionThunks";
 
-/** Returns the handler of the Save button. It saves at most once, then returns to the Calendar. */
-export function useSaveNewPlantings(form: NewPlantingForm, allowLeave: () => void): () => void {
+/** Returns the handler of Save. It saves at most once, then shows the Calendar on `calendarDate` or today. */
+export function useSaveNewPlantings(
+  form: NewPlantingForm,
+  allowLeave: () => void,
+  calendarDate: LocalDate | undefined,
+): () => void {
   const { t } = useTranslation("newPlanting");
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -28,9 +33,10 @@ export function useSaveNewPlantings(form: NewPlantingForm, allowLeave: () => voi
     allowLeave();
     navigation.popTo("Tabs", {
       screen: "Calendar",
-      params: { date: getFirstVisibleDate(firstPlanting, form.today) },
+      params: { date: calendarDate },
     });
     showUndoToast(t("saved", { count: plantings.length, name: firstPlanting.varietySnapshot.name }), receipt);
+    void dispatch(offerNotificationsAfterSave());
   }
 
   // The invalid field can be outside the visible part of the form.

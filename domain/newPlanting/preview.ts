@@ -1,4 +1,4 @@
-import { compareDates, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
+import { compareDates, type LocalDate } from "@/domain/dates/localDate";
 import { buildPlantings, type BuildContext, type NewPlantings } from "@/domain/newPlanting/buildPlantings";
 import type { NewPlantingValues } from "@/domain/newPlanting/formValues";
 import type { Planting } from "@/domain/plantings/planting";
@@ -36,9 +36,4 @@ export function listPreviewSteps(planting: Planting): PreviewStep[] {
       })),
   ];
   return steps.sort((first, second) => compareDates(first.date, second.date));
-}
-
-/** Returns the day that the Calendar shows after saving: that of the first event, or today if it is past. */
-export function getFirstVisibleDate(planting: Planting, today: LocalDate): LocalDate {
-  return getLaterDate(getSchedule(planting).events[0]?.date ?? today, today);
 }

@@ -9,6 +9,7 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import { getRecipe } from "@/domain/varieties/varietyPreference";
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectPlantingById } from "@/store/plantings/plantingSelectors";
+import { selectDefaultSeedLot } from "@/store/seeds/seedLotSelectors";
 import { selectSettings, selectTrayAreaRatio } from "@/store/settings/settingsSelectors";
 import type { RootState } from "@/store/storeTypes";
 import { selectVarietyById, selectVarietyPreference } from "@/store/varieties/varietySelectors";
@@ -28,7 +29,7 @@ export function selectVarietyValues(state: RootState, varietyId: string): Variet
     ...toRecipeValues(recipe, selectSettings(state).weightUnit),
     varietyId,
     presoakChoice: null,
-    seedLot: null,
+    seedLot: selectDefaultSeedLot(state, varietyId) ?? null,
   };
 }
 
