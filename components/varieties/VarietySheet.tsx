@@ -52,7 +52,6 @@ function OpenVarietySheet({ selectedVarietyId, onSelect, onClose }: VarietySheet
         <ListRow
           title={variety.name}
           subtitle={describeVariety(variety)}
-          accessibilityLabel={variety.name}
           leading={<VarietyThumbnail illustration={variety.illustration} size={48} />}
           trailing={variety.id === selectedVarietyId && <Icon name="check-circle" color="accent" />}
           onPress={() => {

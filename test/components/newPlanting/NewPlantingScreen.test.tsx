@@ -33,7 +33,7 @@ test("saves the searched variety with every field, then returns to the Calendar"
   const { press, getPlantings, navigationRef } = await openForm(undefined);
 
   await enterText("Search varieties", "daikon");
-  await press("Radish, Daikon");
+  await press(/^Radish, Daikon/);
   await press("Increase Trays");
   await enterText("Tray label", "Rack A1");
   await enterText("Notes", "New soil");
