@@ -22,10 +22,10 @@ export const VarietyRow = memo(function VarietyRow({ variety }: { variety: Varie
   const captionParts = [variety.isCustom && t("list.custom"), variety.flavorNotes].filter(Boolean);
   const labelParts = [
     variety.name,
+    ...captionParts,
     t(`difficulty.${variety.difficulty}`),
     harvestDays,
     needsPresoak && t("filters.presoak"),
-    ...captionParts,
   ].filter(Boolean);
 
   return (

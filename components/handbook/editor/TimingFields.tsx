@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
+import { type ReactElement, useEffect } from "react";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/common/AppText";
@@ -11,11 +11,22 @@ import { StageBar } from "@/components/steps/StageBar";
 import { TIMING_FIELDS } from "@/domain/varieties/variety";
 import { parseTimingTexts } from "@/domain/varieties/varietyForm";
 
-export function TimingFields({ form: { control, register } }: VarietyFormSectionProps): ReactElement {
+export function TimingFields({ form: { control, subscribe, trigger } }: VarietyFormSectionProps): ReactElement {
   const { t } = useTranslation("handbook");
   const timings = useWatch({ control, compute: parseTimingTexts });
+  const { isSubmitted } = useFormState({ control });
+
   // The order of the days is reported on the harvest fields, whichever day breaks or restores it.
-  for (const name of TIMING_FIELDS) register(name, { deps: ["harvestMinDays", "harvestMaxDays"] });
+  useEffect(() => {
+    if (!isSubmitted) return undefined;
+    return subscribe({
+      name: TIMING_FIELDS,
+      formState: { values: true },
+      callback: ({ type }) => {
+        if (type === "change") void trigger(["harvestMinDays", "harvestMaxDays"]);
+      },
+    });
+  }, [isSubmitted, subscribe, trigger]);
 
   return (
     <>
