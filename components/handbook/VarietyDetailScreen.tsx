@@ -13,12 +13,16 @@ import { RecipeSummary } from "@/components/handbook/detail/RecipeSummary";
 import { TipsCard } from "@/components/handbook/detail/TipsCard";
 import { VarietyHeading } from "@/components/handbook/detail/VarietyHeading";
 import { MissingVarietyScreen } from "@/components/handbook/MissingVarietyScreen";
-import { useAppSelector } from "@/components/hooks/useStore";
+import { useAppDispatch, useAppSelector } from "@/components/hooks/useStore";
+import { useUndoToast } from "@/components/hooks/useUndoToast";
+import { LearnedTimingsBanner } from "@/components/learnedTimings/LearnedTimingsBanner";
 import type { ScreenProps } from "@/components/navigation/routes";
+import { VarietySeedSources } from "@/components/seedSources/VarietySeedSources";
 import { UnsafePlantBanner } from "@/components/varieties/UnsafePlantBanner";
 import { listVarietyFigures } from "@/domain/varieties/varietyFigures";
 import { getRecipe } from "@/domain/varieties/varietyPreference";
 import { selectTrayAreaRatio } from "@/store/settings/settingsSelectors";
+import { saveVarietyPreference } from "@/store/varieties/saveVarietyPreference";
 import { selectVarietyById, selectVarietyPreference } from "@/store/varieties/varietySelectors";
 
 export default function VarietyDetailScreen({
@@ -27,6 +31,8 @@ export default function VarietyDetailScreen({
 }: ScreenProps<"VarietyDetail">): ReactElement {
   const { varietyId } = route.params;
   const { t } = useTranslation(["handbook", "common"]);
+  const dispatch = useAppDispatch();
+  const showUndoToast = useUndoToast();
   const variety = useAppSelector((state) => selectVarietyById(state, varietyId));
   const preference = useAppSelector((state) => selectVarietyPreference(state, varietyId));
   const trayAreaRatio = useAppSelector(selectTrayAreaRatio);
@@ -72,6 +78,13 @@ export default function VarietyDetailScreen({
         names={[variety.name, variety.scientificName, variety.family, ...variety.otherNames]}
       />
       <RecipeSummary recipe={recipe} figures={figures} />
+      <LearnedTimingsBanner
+        variety={variety}
+        timings={recipe.timings}
+        onApply={(timings) => {
+          showUndoToast(t("detail.timingsApplied"), dispatch(saveVarietyPreference(varietyId, { timings })));
+        }}
+      />
       {variety.safetyNote ? (
         <Banner
           tone="light"
@@ -87,6 +100,7 @@ export default function VarietyDetailScreen({
           {t(variety.isCustom ? "detail.customCredit" : "detail.credit", { credit: variety.sourceCredit })}
         </AppText>
       ) : null}
+      <VarietySeedSources varietyId={varietyId} />
       {variety.isCustom && <DeleteVarietyButton variety={variety} />}
     </Screen>
   );

@@ -38,13 +38,14 @@ export default function VarietyEditorScreen({
     // A second tap on Save can arrive while the screen closes.
     if (!navigation.isFocused()) return;
     const receipt = dispatch(saveCustomVariety(variety));
-    if (isNew) {
-      navigation.replace("VarietyDetail", { varietyId: variety.id });
-      showToast({ message: t("editor.added", { name: variety.name }) });
-    } else {
-      navigation.goBack();
-      showUndoToast(t("editor.saved", { name: variety.name }), receipt);
-    }
+    // A form that opened the editor from its variety field is still waiting to be finished.
+    const previousRouteName = navigation.getState().routes.at(-2)?.name;
+    const isFromHandbook = previousRouteName === "Tabs" || previousRouteName === "VarietyDetail";
+    if (isNew && isFromHandbook) navigation.replace("VarietyDetail", { varietyId: variety.id });
+    else navigation.goBack();
+
+    if (isNew) showToast({ message: t("editor.added", { name: variety.name }) });
+    else showUndoToast(t("editor.saved", { name: variety.name }), receipt);
   }
 
   return <VarietyForm draft={draft} varieties={varieties} isNew={isNew} onSave={saveVariety} />;

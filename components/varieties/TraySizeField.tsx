@@ -51,7 +51,7 @@ function DimensionsForm({ defaultValues, onSave }: DimensionsFormProps): ReactEl
         value={unit.value}
         onChange={unit.onChange}
       />
-      <Button label={t("traySize.save")} variant="secondary" onPress={() => void handleSubmit(onSave)()} />
+      <Button label={t("traySize.save")} onPress={() => void handleSubmit(onSave)()} />
     </>
   );
 }

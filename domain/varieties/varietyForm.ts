@@ -144,7 +144,7 @@ export function createVarietyFormSchema({
 
   return z
     .custom<VarietyFormValues>()
-    .transform((values, context): Variety => {
+    .transform((values, context): Variety | undefined => {
       const { data: fields, error } = fieldsSchema.safeParse(values);
       if (fields) {
         const estimatedFields = draft.estimatedFields.filter((field) => fields[field] === draft[field]);
@@ -156,7 +156,7 @@ export function createVarietyFormSchema({
         (field) => timingInputShape[field].safeParse(values[field]).data ?? NaN,
       );
       checkTimingOrder({ value: timings, issues: context.issues });
-      return z.NEVER;
+      return undefined;
     })
     .pipe(varietySchema);
 }

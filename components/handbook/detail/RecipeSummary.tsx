@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
-import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Divider } from "@/components/common/Divider";
 import { ListRow } from "@/components/common/ListRow";
@@ -25,7 +24,7 @@ interface RecipeSummaryProps {
 
 /** The days and the seed amount that the next planting starts from. */
 export function RecipeSummary({ recipe, figures }: RecipeSummaryProps): ReactElement {
-  const { t } = useTranslation(["handbook", "steps", "common"]);
+  const { t } = useTranslation(["handbook", "steps"]);
   const { formatWeight } = useFormatters();
   const traySizeName = useTraySizeName();
   const [isTraySheetOpen, setIsTraySheetOpen] = useState(false);
@@ -35,10 +34,6 @@ export function RecipeSummary({ recipe, figures }: RecipeSummaryProps): ReactEle
   function markEstimate(value: string, ...fields: FigureField[]): string {
     const isEstimated = figures.some(({ field, origin }) => origin === "estimated" && fields.includes(field));
     return isEstimated ? t("figures.estimatedValue", { value }) : value;
-  }
-
-  function closeTraySheet(): void {
-    setIsTraySheetOpen(false);
   }
 
   return (
@@ -81,9 +76,10 @@ export function RecipeSummary({ recipe, figures }: RecipeSummaryProps): ReactEle
       </Card>
       <Sheet
         isOpen={isTraySheetOpen}
-        title={t("detail.yourTray")}
-        onClose={closeTraySheet}
-        footer={<Button label={t("common:done")} onPress={closeTraySheet} />}
+        title={t("detail.seedPerTray")}
+        onClose={() => {
+          setIsTraySheetOpen(false);
+        }}
       >
         <TraySizeField />
         <StatTileRow>

@@ -11,7 +11,9 @@ import { StageBar } from "@/components/steps/StageBar";
 import { TIMING_FIELDS } from "@/domain/varieties/variety";
 import { parseTimingTexts } from "@/domain/varieties/varietyForm";
 
-export function TimingFields({ form: { control, subscribe, trigger } }: VarietyFormSectionProps): ReactElement {
+export function TimingFields({
+  form: { control, subscribe, trigger },
+}: VarietyFormSectionProps): ReactElement {
   const { t } = useTranslation("handbook");
   const timings = useWatch({ control, compute: parseTimingTexts });
   const { isSubmitted } = useFormState({ control });

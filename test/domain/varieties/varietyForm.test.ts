@@ -66,7 +66,9 @@ test("reports the timing order and a taken name while other fields are invalid",
 });
 
 test("reports a long tip at its own index, counting blank tips", () => {
-  expect(getErrors({ tips: [{ text: "" }, { text: "x".repeat(301) }] })).toEqual({ "tips.1.text": "textTooLong" });
+  expect(getErrors({ tips: [{ text: "" }, { text: "x".repeat(301) }] })).toEqual({
+    "tips.1.text": "textTooLong",
+  });
 });
 
 test("applies the 200 g limit to a rate in ounces", () => {
