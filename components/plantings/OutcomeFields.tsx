@@ -10,9 +10,7 @@ import { useValidationMessage } from "@/components/common/useValidationMessage";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import { LossReasonField } from "@/components/plantings/LossReasonField";
 import type { OutcomeFormValues } from "@/domain/plantings/outcomeForm";
-import type { Outcome, OutcomeLimits } from "@/domain/plantings/outcomes";
-
-export type OutcomeKind = "harvest" | "secondCut" | "loss";
+import type { Outcome, OutcomeKind, OutcomeLimits } from "@/domain/plantings/outcomes";
 
 interface OutcomeFieldsProps {
   control: Control<OutcomeFormValues, unknown, Outcome>;

@@ -10,14 +10,14 @@ import { Sheet } from "@/components/common/Sheet";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppDispatch, useAppSelector } from "@/components/hooks/useStore";
 import { useUndoToast } from "@/components/hooks/useUndoToast";
-import { OutcomeFields, type OutcomeKind } from "@/components/plantings/OutcomeFields";
+import { OutcomeFields } from "@/components/plantings/OutcomeFields";
 import { PlantingSummary } from "@/components/plantings/PlantingSummary";
 import { countRemainingTrays, removeHarvestOrLoss } from "@/domain/plantings/harvests";
 import { createOutcomeFormSchema, getOutcomeFormValues } from "@/domain/plantings/outcomeForm";
 import {
   canRemoveOutcome,
+  getOutcomeKind,
   getOutcomeLimits,
-  isLoss,
   listOutcomes,
   type Outcome,
   putOutcome,
@@ -31,11 +31,6 @@ interface OutcomeSheetProps {
   /** A recorded harvest or loss to correct, or the draft of a new one. */
   outcome: Outcome;
   onClose: () => void;
-}
-
-export function getOutcomeKind(outcome: Outcome): OutcomeKind {
-  if (isLoss(outcome)) return "loss";
-  return outcome.isSecondCut ? "secondCut" : "harvest";
 }
 
 export function OutcomeSheet({ planting, outcome, onClose }: OutcomeSheetProps): ReactElement {
@@ -73,7 +68,9 @@ export function OutcomeSheet({ planting, outcome, onClose }: OutcomeSheetProps):
 
   function removeOutcome(): void {
     onClose();
-    const receipt = dispatch(editPlantings([planting.id], (current) => removeHarvestOrLoss(current, outcome.id)));
+    const receipt = dispatch(
+      editPlantings([planting.id], (current) => removeHarvestOrLoss(current, outcome.id)),
+    );
     showUndoToast(t(`outcome.${kind}.removed`), receipt, "warning");
   }
 

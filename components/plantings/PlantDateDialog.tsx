@@ -34,7 +34,10 @@ export function PlantDateDialog({ event, onClose }: PlantDateDialogProps): React
 
   function checkOnEventDate(): void {
     onClose();
-    showUndoToast(t("event.checked", { step: t(`steps:action.${event.action}`) }), dispatch(checkEvents([event])));
+    showUndoToast(
+      t("event.checked", { step: t(`steps:action.${event.action}`) }),
+      dispatch(checkEvents([event])),
+    );
   }
 
   return (

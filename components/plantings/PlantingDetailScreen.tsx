@@ -1,7 +1,93 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/common/Button";
+import { Header } from "@/components/common/Header";
 import { Screen } from "@/components/common/Screen";
+import { useAppSelector } from "@/components/hooks/useStore";
+import type { ScreenProps } from "@/components/navigation/routes";
+import { MissingPlanting } from "@/components/plantings/MissingPlanting";
+import { OutcomeList } from "@/components/plantings/OutcomeList";
+import { PlantingFacts } from "@/components/plantings/PlantingFacts";
+import { PlantingHero } from "@/components/plantings/PlantingHero";
+import { PlantingMenu } from "@/components/plantings/PlantingMenu";
+import { PlantingStats } from "@/components/plantings/PlantingStats";
+import { PresoakBanner, PresoakButton } from "@/components/plantings/Presoak";
+import { Timeline } from "@/components/plantings/Timeline";
+import { useEventToggle } from "@/components/plantings/useEventToggle";
+import { useOutcomeSheet } from "@/components/plantings/useOutcomeSheet";
+import { usePlantingActions } from "@/components/plantings/usePlantingActions";
+import { VarietyAdvice } from "@/components/plantings/VarietyAdvice";
+import { getMainAction } from "@/domain/plantings/overview";
+import type { Planting } from "@/domain/plantings/planting";
+import { canStartPresoak } from "@/domain/plantings/presoak";
+import { selectToday } from "@/store/clock/todaySlice";
+import { selectPlantingById } from "@/store/plantings/plantingSelectors";
+import { selectVarietyById } from "@/store/varieties/varietySelectors";
 
-export default function PlantingDetailScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
+  const { t } = useTranslation("plantings");
+  const today = useAppSelector(selectToday);
+  const hasVariety = useAppSelector((state) => selectVarietyById(state, planting.varietyId) !== undefined);
+  const { toggleEvent, overlays } = useEventToggle();
+  const { openOutcomeSheet, outcomeSheet } = useOutcomeSheet();
+  const actions = usePlantingActions(planting, today, openOutcomeSheet);
+  const mainAction = getMainAction(planting, today);
+
+  function renderMainButton(): ReactElement | null {
+    switch (mainAction.type) {
+      case "startPresoak":
+        return <PresoakButton plantingId={planting.id} />;
+      case "markPlanted":
+        return (
+          <Button
+            label={t("detail.markPlanted")}
+            onPress={() => {
+              toggleEvent(mainAction.event);
+            }}
+          />
+        );
+      case "markHarvested":
+        return <Button label={t("detail.markHarvested")} onPress={actions.openHarvest} />;
+      case "plantAgain":
+        return hasVariety ? <Button label={t("detail.plantAgain")} onPress={actions.plantAgain} /> : null;
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={planting.varietySnapshot.name}
+          action={
+            <PlantingMenu planting={planting} today={today} actions={actions} hasVariety={hasVariety} />
+          }
+        />
+      }
+      footer={renderMainButton()}
+    >
+      <PlantingHero planting={planting} today={today} />
+      <PresoakBanner planting={planting} today={today} />
+      <PlantingStats planting={planting} />
+      <Timeline planting={planting} today={today} onToggle={toggleEvent} />
+      {mainAction.type !== "startPresoak" && canStartPresoak(planting) && (
+        <PresoakButton plantingId={planting.id} variant="secondary" />
+      )}
+      <OutcomeList
+        planting={planting}
+        onOpen={(outcome) => {
+          openOutcomeSheet(planting.id, outcome);
+        }}
+      />
+      <VarietyAdvice planting={planting} today={today} />
+      <PlantingFacts planting={planting} />
+      {overlays}
+      {outcomeSheet}
+    </Screen>
+  );
+}
+
+export default function PlantingDetailScreen({ route }: ScreenProps<"PlantingDetail">): ReactElement {
+  const planting = useAppSelector((state) => selectPlantingById(state, route.params.plantingId));
+  return planting ? <PlantingDetail key={planting.id} planting={planting} /> : <MissingPlanting />;
 }

@@ -18,7 +18,11 @@ interface PlantingSummaryProps {
 }
 
 /** The picture, name, trays and label that identify a planting. */
-export function PlantingSummary({ planting, thumbnailSize = 48, children }: PlantingSummaryProps): ReactElement {
+export function PlantingSummary({
+  planting,
+  thumbnailSize = 48,
+  children,
+}: PlantingSummaryProps): ReactElement {
   const { t } = useTranslation(["plantings", "steps"]);
   const { isLargeText } = useAppearance();
   const illustration = useAppSelector((state) => selectIllustration(state, planting.varietyId));

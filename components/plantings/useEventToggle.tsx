@@ -32,7 +32,10 @@ export function useEventToggle(): EventToggle {
       switch (result.type) {
         case "checked":
         case "unchecked":
-          showUndoToast(t(`event.${result.type}`, { step: translateStep(`action.${event.action}`) }), result.receipt);
+          showUndoToast(
+            t(`event.${result.type}`, { step: translateStep(`action.${event.action}`) }),
+            result.receipt,
+          );
           break;
         case "harvestRequired":
           openOutcomeSheet(event.plantingId, result.harvest);

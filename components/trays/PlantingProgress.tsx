@@ -26,7 +26,13 @@ function Figure({ value, caption }: { value?: string; caption: string }): ReactE
 }
 
 /** A ring while the planting grows, its date before that, and its yield afterwards. */
-export function PlantingProgress({ planting, today }: { planting: Planting; today: LocalDate }): ReactElement {
+export function PlantingProgress({
+  planting,
+  today,
+}: {
+  planting: Planting;
+  today: LocalDate;
+}): ReactElement {
   const { t } = useTranslation("plantings");
   const { isLargeText } = useAppearance();
   const { formatShortDate, formatDateWithYear, formatWeight } = useFormatters();
@@ -45,9 +51,20 @@ export function PlantingProgress({ planting, today }: { planting: Planting; toda
 
   const day = getGrowthDay(planting, today);
   if (day < 0)
-    return <Figure value={formatShortDate(planting.plantDate)} caption={t("trays.startsIn", { count: -day })} />;
+    return (
+      <Figure value={formatShortDate(planting.plantDate)} caption={t("trays.startsIn", { count: -day })} />
+    );
   if (isLargeText) return <Figure caption={t("day", { day })} />;
 
-  const { tone } = isOverdue(planting, today) ? OVERDUE_APPEARANCE : STAGE_APPEARANCE[getStage(planting, today)];
-  return <ProgressRing size={58} tone={tone} label={t("day", { day })} progress={getGrowthProgress(planting, today)} />;
+  const { tone } = isOverdue(planting, today)
+    ? OVERDUE_APPEARANCE
+    : STAGE_APPEARANCE[getStage(planting, today)];
+  return (
+    <ProgressRing
+      size={58}
+      tone={tone}
+      label={t("day", { day })}
+      progress={getGrowthProgress(planting, today)}
+    />
+  );
 }

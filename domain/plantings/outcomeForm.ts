@@ -41,6 +41,8 @@ export function createOutcomeFormSchema(
       reason: z.enum(LOSS_REASONS),
     })
     .transform(({ date, trayCount, weight, reason }) =>
-      isLoss(outcome) ? { ...outcome, date, trayCount, reason } : { ...outcome, date, trayCount, grams: weight },
+      isLoss(outcome)
+        ? { ...outcome, date, trayCount, reason }
+        : { ...outcome, date, trayCount, grams: weight },
     );
 }

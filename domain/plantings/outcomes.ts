@@ -18,6 +18,13 @@ export function isLoss(outcome: Outcome): outcome is Loss {
   return "reason" in outcome;
 }
 
+export type OutcomeKind = "harvest" | "secondCut" | "loss";
+
+export function getOutcomeKind(outcome: Outcome): OutcomeKind {
+  if (isLoss(outcome)) return "loss";
+  return outcome.isSecondCut ? "secondCut" : "harvest";
+}
+
 /** Returns the harvests and losses, oldest first. */
 export function listOutcomes(planting: Planting): Outcome[] {
   return [...planting.harvests, ...planting.losses].sort((first, second) =>
@@ -93,7 +100,10 @@ export function createHarvestDraft(
   planting: Planting,
   fields: Pick<Harvest, "id" | "date" | "isSecondCut">,
 ): Harvest {
-  return { ...fields, trayCount: fields.isSecondCut ? countCutTrays(planting) : countRemainingTrays(planting) };
+  return {
+    ...fields,
+    trayCount: fields.isSecondCut ? countCutTrays(planting) : countRemainingTrays(planting),
+  };
 }
 
 /** Returns a loss of every remaining tray. */
@@ -104,7 +114,8 @@ export function createLossDraft(planting: Planting, fields: Pick<Loss, "id" | "d
 /** Returns the day of the latest first cut or loss, or the planting date when there is none. */
 export function getFinishDate(planting: Planting): LocalDate {
   let date = "";
-  for (const harvest of planting.harvests) if (!harvest.isSecondCut && harvest.date > date) date = harvest.date;
+  for (const harvest of planting.harvests)
+    if (!harvest.isSecondCut && harvest.date > date) date = harvest.date;
   for (const loss of planting.losses) if (loss.date > date) date = loss.date;
   return date || planting.plantDate;
 }

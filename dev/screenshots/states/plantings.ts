@@ -1,0 +1,63 @@
+import type { Page } from "@playwright/test";
+
+import { navigateTo } from "@/dev/browser/previewPage";
+import type { ScreenState } from "@/dev/screenshots/screenState";
+
+async function openDetail(
+  page: Page,
+  plantingId: string,
+  ...buttonNames: (string | RegExp)[]
+): Promise<void> {
+  await navigateTo(page, "PlantingDetail", { plantingId });
+  for (const name of buttonNames) await page.getByRole("button", { name }).click();
+}
+
+async function cutOneTray(page: Page): Promise<void> {
+  await openDetail(page, "home-radish", "Mark harvested", "Decrease Trays cut");
+  await page.getByRole("textbox", { name: "Yield" }).fill("310");
+}
+
+const states: ScreenState[] = [
+  { name: "trays-growing", scenario: "home", open: (page) => navigateTo(page, "Trays") },
+  {
+    name: "trays-finished",
+    scenario: "farm",
+    open: async (page) => {
+      await navigateTo(page, "Trays");
+      await page.getByRole("radio", { name: "Finished" }).click();
+    },
+  },
+  { name: "trays-empty", scenario: "empty", open: (page) => navigateTo(page, "Trays") },
+  { name: "planting-growing", scenario: "home", open: (page) => openDetail(page, "home-kale", /^Sprouts/) },
+  {
+    name: "planting-presoaking",
+    scenario: "home",
+    open: (page) => openDetail(page, "home-sunflower", "Presoak started today"),
+  },
+  { name: "planting-harvest-sheet", scenario: "home", open: cutOneTray },
+  {
+    name: "planting-partly-harvested",
+    scenario: "home",
+    open: async (page) => {
+      await cutOneTray(page);
+      await page.getByRole("button", { name: "Save harvest" }).click();
+    },
+  },
+  {
+    name: "planting-menu",
+    scenario: "home",
+    open: (page) => openDetail(page, "home-arugula", "More actions"),
+  },
+  {
+    name: "planting-discard-sheet",
+    scenario: "home",
+    open: (page) => openDetail(page, "home-broccoli", "More actions", "Discard trays"),
+  },
+  {
+    name: "planting-edit",
+    scenario: "home",
+    open: (page) => navigateTo(page, "EditPlanting", { plantingId: "home-radish" }),
+  },
+];
+
+export default states;
