@@ -9,6 +9,7 @@ import { type Amount, calculateGrams, drawFromSupplies, type Supply } from "@/do
 
 /** Far below what a kitchen scale shows. */
 const MIN_ALLOCATION_GRAMS = 0.001;
+const MIN_UNALLOCATED_GRAMS = 1;
 
 /** A requirement whose allocations are to be written again, with the trays that join it. */
 export interface Reallocation {
@@ -47,11 +48,21 @@ function listStoredAllocations({ deliveryDate }: Requirement, supplies: readonly
   );
 }
 
+/** The stored allocations that count toward the requirement. */
+export function listSuppliedAllocations(requirement: Requirement): Allocation[] {
+  return listStoredAllocations(requirement, requirement.supplies);
+}
+
+export function sumAllocations(allocations: readonly Allocation[]): Amount {
+  return {
+    grams: sumBy(allocations, ({ grams, trayCount }) => (trayCount === undefined ? grams : 0)),
+    trayCount: sumBy(allocations, ({ trayCount }) => trayCount ?? 0),
+  };
+}
+
 /** Customers who already have an allocation come first, so a new order never displaces them. */
 function copyPortionsByPriority(requirement: Requirement): Portion[] {
-  const orderIds = new Set(
-    listStoredAllocations(requirement, requirement.supplies).map(({ orderId }) => orderId),
-  );
+  const orderIds = new Set(listSuppliedAllocations(requirement).map(({ orderId }) => orderId));
   return requirement.demand.portions
     .map((portion) => ({ ...portion }))
     .sort((first, second) => Number(orderIds.has(second.orderId)) - Number(orderIds.has(first.orderId)));
@@ -77,13 +88,12 @@ function takeAllocations(portions: Portion[], quota: Amount, deliveryDate: strin
 
 /** Whether the requirement's plantings can give more than their stored allocations say. */
 export function hasUnallocatedSupply(requirement: Requirement): boolean {
-  const { demand, shortage, supplies } = requirement;
-  const stored = listStoredAllocations(requirement, supplies);
-  const storedGrams = sumBy(stored, (allocation) => allocation.grams);
-  const storedTrayCount = sumBy(stored, (allocation) => allocation.trayCount ?? 0);
+  if (requirement.supplies.length === 0) return false;
+  const { demand, shortage } = requirement;
+  const stored = sumAllocations(listSuppliedAllocations(requirement));
   return (
-    demand.grams - shortage.grams - storedGrams > 1 ||
-    demand.trayCount - shortage.trayCount - storedTrayCount > FLOAT_TOLERANCE
+    demand.grams - shortage.grams - stored.grams > MIN_UNALLOCATED_GRAMS ||
+    demand.trayCount - shortage.trayCount - stored.trayCount > FLOAT_TOLERANCE
   );
 }
 

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { addDays, compareDates, DAYS_PER_WEEK, type LocalDate } from "@/domain/dates/localDate";
+import { addDays, compareDates, DAYS_PER_WEEK, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import type { Blend } from "@/domain/orders/blend";
 import {
@@ -9,10 +9,16 @@ import {
   listDeliveryDates,
   type OrderStatus,
 } from "@/domain/orders/deliveries";
-import type { Order } from "@/domain/orders/order";
+import type { Order, OrderLine } from "@/domain/orders/order";
+import { usesBlend } from "@/domain/orders/portions";
+import { getEarliestDeliveryDate } from "@/domain/sowingPlan/crop";
+import { listUpcomingDeliveries } from "@/domain/sowingPlan/deliveryCoverage";
+import { createSearchMatcher, normalizeText } from "@/domain/text/search";
 import { selectToday } from "@/store/clock/todaySlice";
 import { findLiveRecord, listLiveRecords } from "@/store/records/collectionReducer";
+import { selectCropGetter, selectSowingPlan } from "@/store/sowingPlan/sowingPlanSelectors";
 import type { RootState } from "@/store/storeTypes";
+import { selectVarietyById } from "@/store/varieties/varietySelectors";
 
 const STATUS_RANKS: Record<OrderStatus, number> = { active: 0, paused: 1, ended: 2 };
 
@@ -39,7 +45,7 @@ export interface OrderSummary {
 }
 
 /** Active orders by their next delivery, then paused ones, then ended ones. */
-export const selectOrderSummaries = createSelector([selectOrders, selectToday], (orders, today) =>
+const selectOrderSummaries = createSelector([selectOrders, selectToday], (orders, today) =>
   orders
     .map((order): OrderSummary => ({
       order,
@@ -54,7 +60,46 @@ export const selectOrderSummaries = createSelector([selectOrders, selectToday], 
     ),
 );
 
+export const selectMatchingOrders = createSelector(
+  [selectOrderSummaries, (_state: RootState, query: string) => query],
+  (summaries, query) => {
+    const isMatch = createSearchMatcher(query);
+    return summaries.filter(({ order }) => isMatch(normalizeText(order.customerName)));
+  },
+);
+
 /** The number of deliveries in the seven days from today. */
 export const selectDeliveriesDueThisWeek = createSelector([selectOrders, selectToday], (orders, today) =>
   sumBy(orders, (order) => listDeliveryDates(order, today, addDays(today, DAYS_PER_WEEK - 1)).length),
 );
+
+export const selectUpcomingDeliveries = createSelector(
+  [(_state: RootState, order: Order) => order, selectSowingPlan],
+  listUpcomingDeliveries,
+);
+
+export function selectOrderCountUsingBlend(state: RootState, blendId: string): number {
+  return selectOrders(state).filter((order) => usesBlend(order, blendId)).length;
+}
+
+type Product = Pick<OrderLine, "productKind" | "productId">;
+
+/** Undefined for a deleted variety or blend. */
+export function selectProductName(state: RootState, { productKind, productId }: Product): string | undefined {
+  return (productKind === "variety" ? selectVarietyById : selectBlendById)(state, productId)?.name;
+}
+
+/** Returns the first day by which everything in `products` can be grown from seed. */
+export function selectEarliestDeliveryDate(state: RootState, products: readonly Product[]): LocalDate {
+  const getCrop = selectCropGetter(state);
+  const today = selectToday(state);
+  return products
+    .flatMap(({ productKind, productId }) =>
+      productKind === "variety"
+        ? [productId]
+        : (selectBlendById(state, productId)?.parts.map((part) => part.varietyId) ?? []),
+    )
+    .flatMap((varietyId) => getCrop(varietyId) ?? [])
+    .map((crop) => getEarliestDeliveryDate(crop, today))
+    .reduce(getLaterDate, today);
+}

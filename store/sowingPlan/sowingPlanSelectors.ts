@@ -2,12 +2,14 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
 import type { LocalDate } from "@/domain/dates/localDate";
+import { sumBy } from "@/domain/numbers/arithmetic";
+import type { Planting } from "@/domain/plantings/planting";
 import { calculateMeasuredYield } from "@/domain/plantings/yieldStatistics";
 import { createCrop, type Crop } from "@/domain/sowingPlan/crop";
 import { createDraftPlantings, listCropsWithoutYield, listPlanWeeks } from "@/domain/sowingPlan/planWeek";
-import { calculateSeedGrams, isShortfall } from "@/domain/sowingPlan/requirement";
-import { createSowingPlan, type PlanInput } from "@/domain/sowingPlan/sowingPlan";
-import { listSurpluses } from "@/domain/sowingPlan/spareTrays";
+import { calculateSeedGrams, isShortfall, type Requirement } from "@/domain/sowingPlan/requirement";
+import { createSowingPlan, PLAN_WEEK_COUNT, type PlanInput } from "@/domain/sowingPlan/sowingPlan";
+import { findSpareCover, listSurpluses } from "@/domain/sowingPlan/spareTrays";
 import { selectToday } from "@/store/clock/todaySlice";
 import {
   selectFinishedPlantings,
@@ -96,11 +98,19 @@ export const selectSurpluses = createSelector([selectSowingPlan], listSurpluses)
 
 export const selectCropsWithoutYield = createSelector([selectPlanWeeks], listCropsWithoutYield);
 
-export const selectPlanDraftsByWeek = createSelector([selectPlanWeeks], (weeks) =>
-  weeks.map((week) => createDraftPlantings(week.sowings)),
+/** The plantings that accepting every week up to and including `weekIndex` would create. */
+export const selectDraftsThroughWeek = createSelector(
+  [selectPlanWeeks, (_state: RootState, weekIndex: number) => weekIndex],
+  (weeks, weekIndex) => createDraftPlantings(weeks.slice(0, weekIndex + 1).flatMap((week) => week.sowings)),
 );
 
-export const selectAllPlanDrafts = createSelector([selectPlanDraftsByWeek], (drafts) => drafts.flat());
+export function selectAllPlanDrafts(state: RootState): Planting[] {
+  return selectDraftsThroughWeek(state, PLAN_WEEK_COUNT - 1);
+}
+
+export function selectSpareTrayCount(state: RootState, requirement: Requirement): number {
+  return sumBy(findSpareCover(requirement, selectSowingPlan(state)), (stock) => stock.trayCount);
+}
 
 /** The trays that the plan still has to create for the seven days from today. */
 export function selectTraysToSowThisWeek(state: RootState): number {

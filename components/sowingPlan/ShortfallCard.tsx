@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+
+import { AppText } from "@/components/common/AppText";
+import { Card } from "@/components/common/Card";
+import { Tag } from "@/components/common/Tag";
+import { useFormatters } from "@/components/hooks/useFormatters";
+import { useAppSelector } from "@/components/hooks/useStore";
+import { useOrderText } from "@/components/orders/useOrderText";
+import { CropSummary } from "@/components/sowingPlan/CropSummary";
+import { SpareTraysButton } from "@/components/sowingPlan/SpareTraysButton";
+import { useRequirementText } from "@/components/sowingPlan/useRequirementText";
+import { getEarliestDeliveryDate } from "@/domain/sowingPlan/crop";
+import { getShortfallCause, hasShortage, type Requirement } from "@/domain/sowingPlan/requirement";
+import { selectToday } from "@/store/clock/todaySlice";
+
+export function ShortfallCard({
+  requirement,
+  onPress,
+}: {
+  requirement: Requirement;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation("orders");
+  const { formatDate } = useFormatters();
+  const { formatAmount, formatTrays } = useOrderText();
+  const { delivery } = useRequirementText(requirement);
+  const today = useAppSelector(selectToday);
+  const { crop, shortage, missingTrayCount } = requirement;
+  const isShort = hasShortage(requirement);
+  const label = isShort
+    ? t("shortfall.amount", { amount: formatAmount(shortage) })
+    : t("shortfall.marginUsed", { trays: formatTrays(missingTrayCount) });
+  const date = formatDate(getEarliestDeliveryDate(crop, today));
+
+  return (
+    <Card padding="compact" className="mb-3 gap-3">
+      <Pressable role="button" onPress={onPress} className="active:opacity-60">
+        <CropSummary
+          varietyId={crop.variety.id}
+          name={crop.variety.name}
+          subtitle={delivery}
+          figure={<Tag label={label} tone={isShort ? "danger" : "light"} icon="alert-circle-outline" />}
+        >
+          <AppText variant="caption" color="textMuted">
+            {isShort
+              ? t(`shortfall.cause.${getShortfallCause(requirement)}`, { date })
+              : t("shortfall.marginUsedMessage")}
+          </AppText>
+        </CropSummary>
+      </Pressable>
+      <SpareTraysButton requirement={requirement} />
+    </Card>
+  );
+}

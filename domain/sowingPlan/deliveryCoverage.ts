@@ -1,0 +1,67 @@
+import type { LocalDate } from "@/domain/dates/localDate";
+import { FLOAT_TOLERANCE } from "@/domain/numbers/roundUp";
+import { listScheduledDates } from "@/domain/orders/deliveries";
+import type { Order } from "@/domain/orders/order";
+import type { Portion } from "@/domain/orders/portions";
+import { listSuppliedAllocations, sumAllocations } from "@/domain/sowingPlan/allocations";
+import { hasShortage, type Requirement } from "@/domain/sowingPlan/requirement";
+import type { SowingPlan } from "@/domain/sowingPlan/sowingPlan";
+import type { Amount } from "@/domain/sowingPlan/supply";
+
+const UPCOMING_DELIVERY_COUNT = 6;
+
+export interface UpcomingDelivery {
+  date: LocalDate;
+  status: "skipped" | "paused" | "tooSoon" | "short" | "toSow" | "covered" | "unplanned";
+  /** The varieties that cause `status`. */
+  varietyNames: string[];
+}
+
+function isAtMost(amount: Amount, limit: Amount): boolean {
+  return (
+    amount.grams <= limit.grams + FLOAT_TOLERANCE && amount.trayCount <= limit.trayCount + FLOAT_TOLERANCE
+  );
+}
+
+/** In a shortage, a customer is served only if allocated in full from trays that can give all their allocations. */
+function isServed(requirement: Requirement, portion: Portion): boolean {
+  if (!hasShortage(requirement)) return true;
+  const { demand, shortage } = requirement;
+  const allocations = listSuppliedAllocations(requirement);
+  const available = {
+    grams: demand.grams - shortage.grams,
+    trayCount: demand.trayCount - shortage.trayCount,
+  };
+  const own = sumAllocations(allocations.filter(({ orderId }) => orderId === portion.orderId));
+  return isAtMost(portion, own) && isAtMost(sumAllocations(allocations), available);
+}
+
+function describeDelivery(order: Order, date: LocalDate, plan: SowingPlan): UpcomingDelivery {
+  if (order.skippedDates.includes(date)) return { date, status: "skipped", varietyNames: [] };
+  if (order.isPaused) return { date, status: "paused", varietyNames: [] };
+
+  const entries = plan.requirements
+    .filter((requirement) => requirement.deliveryDate === date)
+    .flatMap((requirement) => {
+      const portion = requirement.demand.portions.find(({ orderId }) => orderId === order.id);
+      return portion ? [{ requirement, portion }] : [];
+    });
+  if (entries.length === 0) return { date, status: "unplanned", varietyNames: [] };
+
+  const open = entries
+    .filter(({ requirement, portion }) => !isServed(requirement, portion))
+    .map(({ requirement }) => requirement);
+  const late = open.filter((requirement) => !requirement.canSowInTime);
+  const varietyNames = (late.length > 0 ? late : open).map(({ crop }) => crop.variety.name);
+  if (late.length === 0) return { date, status: open.length > 0 ? "toSow" : "covered", varietyNames };
+  const hasPlantings = late.some(
+    ({ supplies, mistimedSupplies }) => supplies.length + mistimedSupplies.length > 0,
+  );
+  return { date, status: hasPlantings ? "short" : "tooSoon", varietyNames };
+}
+
+export function listUpcomingDeliveries(order: Order, plan: SowingPlan): UpcomingDelivery[] {
+  return listScheduledDates(order, plan.today, undefined, UPCOMING_DELIVERY_COUNT).map((date) =>
+    describeDelivery(order, date, plan),
+  );
+}
