@@ -4,13 +4,14 @@ import {
   type NavigationContainerRefWithCurrent,
 } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { loadScreen, STACK_SCREEN_NAMES } from "@/app/screenLoaders";
 import { TabNavigator } from "@/app/TabNavigator";
 import type { StackParams } from "@/components/navigation/routes";
+import { useNotificationResponses } from "@/components/notifications/useNotificationResponses";
 import { useAppearance } from "@/components/theme/useAppearance";
 
 const Stack = createStackNavigator<StackParams>();
@@ -21,6 +22,8 @@ export function RootNavigator({ navigationRef }: { navigationRef: NavigationRef 
   const { t } = useTranslation("app");
   const { colors, isDark } = useAppearance();
   const isMotionReduced = useReducedMotion();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationResponses(navigationRef, isReady);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -30,7 +33,14 @@ export function RootNavigator({ navigationRef }: { navigationRef: NavigationRef 
     [colors, isDark],
   );
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ formatter: () => t("name") }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={() => {
+        setIsReady(true);
+      }}
+      documentTitle={{ formatter: () => t("name") }}
+    >
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

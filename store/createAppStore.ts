@@ -3,6 +3,7 @@ import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/t
 import { toLocalDate } from "@/domain/dates/localDate";
 import { createDefaultSettings } from "@/domain/settings/settings";
 import type { AppServices } from "@/services/AppServices";
+import { addNotificationListener } from "@/store/notifications/notificationListener";
 import { createPersistence } from "@/store/persistence/createPersistence";
 import { addPersistenceListener } from "@/store/persistence/persistenceListener";
 import { rootReducer } from "@/store/rootReducer";
@@ -15,6 +16,7 @@ export function createAppStore(services: AppServices): AppStore {
   const extra: StoreServices = { ...services, persistence: createPersistence(services.storage) };
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreServices>({ extra });
   addPersistenceListener(listeners.startListening);
+  addNotificationListener(listeners.startListening);
 
   return configureStore({
     reducer: rootReducer,

@@ -22,3 +22,7 @@ const errorLogSlice = createSlice({
 
 export const { errorLogged } = errorLogSlice.actions;
 export const errorLogReducer = errorLogSlice.reducer;
+
+export function selectErrorLogEntryCount(state: { errorLog: ErrorLogEntry[] }): number {
+  return state.errorLog.length;
+}

@@ -1,13 +1,21 @@
+import { describeError } from "@/domain/errors/describeError";
 import type { ErrorLogEntry } from "@/domain/errors/errorLog";
 import { errorLogged } from "@/store/errors/errorLogSlice";
-import type { AppThunk } from "@/store/storeTypes";
+import type { AppThunk, RootState } from "@/store/storeTypes";
 
-const MAX_MESSAGE_LENGTH = 500;
+/** Includes the notes of deleted records, which storage and sync still handle. */
+function listNotes({ plantings, orders }: RootState): string[] {
+  return [...plantings.values(), ...orders.values()]
+    .map(({ notes }) => notes)
+    .filter((notes) => notes !== "");
+}
 
 /** `context` names the operation that failed. It must not contain the grower's text or a token. */
 export function logError(error: unknown, context: string, level: ErrorLogEntry["level"] = "error"): AppThunk {
-  return (dispatch, _getState, { clock, createId }) => {
-    const message = String(error).slice(0, MAX_MESSAGE_LENGTH);
-    dispatch(errorLogged({ id: createId(), at: clock.getNow().toISOString(), level, message, context }));
+  return (dispatch, getState, { clock, createId }) => {
+    const description = describeError(error, listNotes(getState()));
+    dispatch(
+      errorLogged({ id: createId(), at: clock.getNow().toISOString(), level, context, ...description }),
+    );
   };
 }

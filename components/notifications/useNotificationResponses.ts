@@ -1,0 +1,38 @@
+import type { NavigationContainerRefWithCurrent } from "@react-navigation/native";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "react-redux";
+
+import { useServices } from "@/components/hooks/useServices";
+import { useAppDispatch } from "@/components/hooks/useStore";
+import { useUndoToast } from "@/components/hooks/useUndoToast";
+import type { StackParams } from "@/components/navigation/routes";
+import { checkRemindedPresoaks } from "@/store/notifications/checkRemindedPresoaks";
+import { selectTargetPlantingId } from "@/store/notifications/notificationSelectors";
+import type { RootState } from "@/store/storeTypes";
+
+/** Subscribes only once `isNavigationReady`, because the response that launched the app arrives at once. */
+export function useNotificationResponses(
+  navigationRef: NavigationContainerRefWithCurrent<StackParams>,
+  isNavigationReady: boolean,
+): void {
+  const { t } = useTranslation("notifications");
+  const store = useStore<RootState>();
+  const dispatch = useAppDispatch();
+  const { notifier } = useServices();
+  const showUndoToast = useUndoToast();
+
+  useEffect(() => {
+    if (!isNavigationReady) return undefined;
+    return notifier.addResponseListener(({ action, target }) => {
+      if (action === "done") {
+        const receipt = dispatch(checkRemindedPresoaks(target));
+        if (receipt.length > 0) showUndoToast(t("presoakChecked", { count: receipt.length }), receipt);
+      }
+      const plantingId = selectTargetPlantingId(store.getState(), target);
+      if (plantingId === undefined)
+        navigationRef.navigate("Tabs", { screen: "Calendar", params: { date: target.date } }, { pop: true });
+      else navigationRef.navigate("PlantingDetail", { plantingId });
+    });
+  }, [dispatch, isNavigationReady, navigationRef, notifier, showUndoToast, store, t]);
+}

@@ -1,0 +1,3 @@
+export function toPercent(textScale: number): number {
+  return Math.round(textScale * 100);
+}
