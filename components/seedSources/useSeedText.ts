@@ -1,10 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "@/components/hooks/useFormatters";
+import { useAppSelector } from "@/components/hooks/useStore";
 import type { LotBalance } from "@/domain/seeds/lotBalances";
 import type { Purchase, SeedSource } from "@/domain/seeds/seedSource";
+import { selectVarietiesById } from "@/store/varieties/varietySelectors";
 
 interface SeedText {
+  formatVarietyName: (varietyId: string | undefined) => string;
   formatLotName: (lotNumber: string) => string;
   formatLotBalance: (lot: LotBalance) => string;
   formatPurchase: (purchase: Purchase) => string;
@@ -19,7 +22,10 @@ export function joinDetails(details: readonly (string | undefined)[]): string {
 export function useSeedText(): SeedText {
   const { t } = useTranslation("seedSources");
   const { formatWeight, formatPrice, formatDateWithYear } = useFormatters();
+  const varietiesById = useAppSelector(selectVarietiesById);
   return {
+    formatVarietyName: (varietyId) =>
+      varietyId === undefined ? t("anyVariety") : (varietiesById.get(varietyId)?.name ?? t("unknownVariety")),
     formatLotName: (lotNumber) => (lotNumber === "" ? t("lot.unnumbered") : t("lot.name", { lotNumber })),
     formatLotBalance: ({ remainingGrams, purchase }) =>
       remainingGrams === 0

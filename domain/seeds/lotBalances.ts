@@ -24,6 +24,14 @@ export function sumRemainingGrams(lots: readonly LotBalance[]): number {
   return sumBy(lots, (lot) => lot.remainingGrams);
 }
 
+/** `lots` is oldest first. The stocked lots keep that order, in which they are used; the empty ones reverse it. */
+export function partitionLots(lots: readonly LotBalance[]): { stockedLots: LotBalance[]; emptyLots: LotBalance[] } {
+  return {
+    stockedLots: lots.filter((lot) => lot.remainingGrams > 0),
+    emptyLots: lots.filter((lot) => lot.remainingGrams === 0).reverse(),
+  };
+}
+
 /** Returns the part of `grams` that `lot` could not supply. */
 function drawSeed(lot: LotBalance, grams: number): number {
   const balance = lot.remainingGrams - grams;

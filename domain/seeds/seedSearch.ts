@@ -1,18 +1,16 @@
-import type { LotBalance } from "@/domain/seeds/lotBalances";
+import { type LotBalance, partitionLots } from "@/domain/seeds/lotBalances";
 import type { SeedSource } from "@/domain/seeds/seedSource";
 import { createSearchMatcher, normalizeText } from "@/domain/text/search";
 import type { Variety } from "@/domain/varieties/variety";
 
-/** `lots` is oldest first. Returns those with seed left in that order, then the empty ones, newest first. */
+/** Matches the lot number and the supplier. The lots with seed left come first. */
 export function searchLots(lots: readonly LotBalance[], query: string): LotBalance[] {
   const isMatch = createSearchMatcher(query);
   const matches = lots.filter((lot) =>
     isMatch(normalizeText(`${lot.purchase.lotNumber} ${lot.source.supplierName}`)),
   );
-  return [
-    ...matches.filter((lot) => lot.remainingGrams > 0),
-    ...matches.filter((lot) => lot.remainingGrams === 0).reverse(),
-  ];
+  const { stockedLots, emptyLots } = partitionLots(matches);
+  return [...stockedLots, ...emptyLots];
 }
 
 /** Matches the variety, the supplier and the lot numbers. Sorts by variety name, then by supplier. */

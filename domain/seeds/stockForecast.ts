@@ -2,24 +2,20 @@ import { addDays, compareDates, DAYS_PER_WEEK, type LocalDate } from "@/domain/d
 import { sumBy } from "@/domain/numbers/arithmetic";
 import { type LotBalance, NEGLIGIBLE_GRAMS, sumRemainingGrams } from "@/domain/seeds/lotBalances";
 import type { SeedDemand } from "@/domain/seeds/seedUse";
-
-/** The span of the shopping list, and of "running low". */
-export const SHOPPING_WEEK_COUNT = 4;
+import { PLAN_WEEK_COUNT } from "@/domain/sowingPlan/sowingPlan";
 
 export interface StockForecast {
   varietyId: string;
   /** Oldest first. Empty when the variety's stock is not tracked. */
   lots: readonly LotBalance[];
   remainingGrams: number;
-  /** What the sowings of the next SHOPPING_WEEK_COUNT weeks need. */
+  /** What the sowings of the next PLAN_WEEK_COUNT weeks need. */
   neededGrams: number;
   /** The part of `neededGrams` that the stock lacks. */
   shortfallGrams: number;
   /** The date of the first sowing that the stock cannot fill, however far ahead. */
   runOutDate: LocalDate | undefined;
 }
-
-export type StockLevel = "untracked" | "low" | "empty" | "sufficient";
 
 function findRunOutDate(remainingGrams: number, demands: readonly SeedDemand[]): LocalDate | undefined {
   let balance = remainingGrams;
@@ -36,9 +32,9 @@ export function forecastStock(
   demands: readonly SeedDemand[],
   today: LocalDate,
 ): StockForecast {
-  const endDate = addDays(today, SHOPPING_WEEK_COUNT * DAYS_PER_WEEK);
+  const endDate = addDays(today, PLAN_WEEK_COUNT * DAYS_PER_WEEK);
   const remainingGrams = sumRemainingGrams(lots);
-  const neededGrams = sumBy(demands, ({ date, grams }) => (date <= endDate ? grams : 0));
+  const neededGrams = sumBy(demands, ({ date, grams }) => (date < endDate ? grams : 0));
   const missingGrams = neededGrams - remainingGrams;
   return {
     varietyId,
@@ -48,10 +44,4 @@ export function forecastStock(
     shortfallGrams: missingGrams > NEGLIGIBLE_GRAMS ? missingGrams : 0,
     runOutDate: findRunOutDate(remainingGrams, demands),
   };
-}
-
-export function getStockLevel({ lots, remainingGrams, shortfallGrams }: StockForecast): StockLevel {
-  if (lots.length === 0) return "untracked";
-  if (shortfallGrams > 0) return "low";
-  return remainingGrams === 0 ? "empty" : "sufficient";
 }

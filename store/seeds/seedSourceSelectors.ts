@@ -1,10 +1,12 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
 import { groupByVariety } from "@/domain/seeds/groupByVariety";
 import { calculateSeedPrices } from "@/domain/seeds/seedPrices";
+import { searchSeedSources } from "@/domain/seeds/seedSearch";
 import type { SeedSource } from "@/domain/seeds/seedSource";
 import { findLiveRecord, listLiveRecords } from "@/store/records/collectionReducer";
 import type { RootState } from "@/store/storeTypes";
+import { selectVarietiesById } from "@/store/varieties/varietySelectors";
 
 const NO_SOURCES: readonly SeedSource[] = [];
 
@@ -26,3 +28,9 @@ export function selectVarietySeedSources(state: RootState, varietyId: string): r
 
 /** The argument of `getSeedPricePerGram`. */
 export const selectSeedPrices = createSelector([selectSeedSources], calculateSeedPrices);
+
+export const selectMatchingSeedSources = createSelector(
+  [selectSeedSources, selectVarietiesById, (_state: RootState, query: string) => query],
+  searchSeedSources,
+  { memoize: lruMemoize },
+);

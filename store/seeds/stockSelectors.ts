@@ -1,27 +1,41 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { shallowEqual } from "react-redux";
 
 import { groupByVariety } from "@/domain/seeds/groupByVariety";
-import { getPlantingDemand, isSeedTaken } from "@/domain/seeds/seedUse";
-import { forecastStock, getStockLevel, type StockForecast } from "@/domain/seeds/stockForecast";
+import type { LotBalance } from "@/domain/seeds/lotBalances";
+import { getDemandDate, getPlantingDemand, isSeedTaken } from "@/domain/seeds/seedUse";
+import { createShoppingList } from "@/domain/seeds/shoppingList";
+import { forecastStock, type StockForecast } from "@/domain/seeds/stockForecast";
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectOpenPlantings } from "@/store/plantings/plantingSelectors";
 import { selectVarietyLots } from "@/store/seeds/seedLotSelectors";
 import { selectSeedSourcesByVarietyId } from "@/store/seeds/seedSourceSelectors";
+import { selectPendingSowings } from "@/store/sowingPlan/sowingPlanSelectors";
 import type { RootState } from "@/store/storeTypes";
+import { selectVarietiesById } from "@/store/varieties/varietySelectors";
 
-const selectDemandsByVarietyId = createSelector([selectOpenPlantings, selectToday], (plantings, today) =>
-  groupByVariety(
-    plantings
-      .filter((planting) => !isSeedTaken(planting, today))
-      .map((planting) => getPlantingDemand(planting, today)),
-  ),
+const selectDemandsByVarietyId = createSelector(
+  [selectOpenPlantings, selectPendingSowings, selectVarietiesById, selectToday],
+  (plantings, sowings, varietiesById, today) =>
+    groupByVariety([
+      ...plantings.filter((planting) => !isSeedTaken(planting, today)).map((planting) => getPlantingDemand(planting, today)),
+      ...sowings.map(({ varietyId, plantDate, seedGrams }) => ({
+        varietyId,
+        date: getDemandDate(plantDate, varietiesById.get(varietyId)?.presoakHours ?? 0, today),
+        grams: seedGrams,
+      })),
+    ]),
 );
 
+type LotsByVarietyId = ReadonlyMap<string, readonly LotBalance[]>;
+
+function haveSameLots(first: LotsByVarietyId, second: LotsByVarietyId): boolean {
+  return first.size === second.size && [...first].every(([varietyId, lots]) => second.get(varietyId) === lots);
+}
+
 const selectLotsByVarietyId = lruMemoize(
-  (state: RootState) =>
+  (state: RootState): LotsByVarietyId =>
     new Map([...selectSeedSourcesByVarietyId(state).keys()].map((id) => [id, selectVarietyLots(state, id)])),
-  { resultEqualityCheck: (first, second) => shallowEqual([...first].flat(), [...second].flat()) },
+  { resultEqualityCheck: haveSameLots },
 );
 
 /** By variety id, for each variety that has a seed source or a future sowing. */
@@ -44,8 +58,11 @@ export function selectStockForecast(
   return varietyId === undefined ? undefined : selectStockForecasts(state).get(varietyId);
 }
 
-/** The number of varieties whose recorded stock does not cover the shopping list's span. */
-export const selectLowSeedCount = createSelector(
-  [selectStockForecasts],
-  (forecasts) => [...forecasts.values()].filter((forecast) => getStockLevel(forecast) === "low").length,
+export const selectShoppingList = createSelector([selectStockForecasts], (forecasts) =>
+  createShoppingList([...forecasts.values()]),
 );
+
+/** The number of varieties whose recorded stock does not cover the shopping list's span. */
+export function selectLowSeedCount(state: RootState): number {
+  return selectShoppingList(state).shortItems.length;
+}
