@@ -39,8 +39,15 @@ export function CorrectionSheet({ lot, onClose }: { lot: LotBalance; onClose: ()
       onClose={onClose}
       footer={<Button label={t("correction.save")} onPress={() => void handleSubmit(saveCorrection)()} />}
     >
-      <AppText color="textMuted">{t("correction.hint", { weight: formatWeight(lot.remainingGrams) })}</AppText>
-      <BagWeightField label={t("correction.weight")} value={field.value} error={fieldState.error} onChange={field.onChange} />
+      <AppText color="textMuted">
+        {t("correction.hint", { weight: formatWeight(lot.remainingGrams) })}
+      </AppText>
+      <BagWeightField
+        label={t("correction.weight")}
+        value={field.value}
+        error={fieldState.error}
+        onChange={field.onChange}
+      />
       <Button
         label={t("correction.usedUp")}
         variant="text"

@@ -32,16 +32,26 @@ export function LotCard({ lot, onEdit, onWeigh }: LotCardProps): ReactElement {
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <AppText weight="semibold">{lotName}</AppText>
-          <AppText variant="caption" color="textMuted">{formatPurchase(purchase)}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {formatPurchase(purchase)}
+          </AppText>
         </View>
-        <IconButton icon="pencil-outline" variant="plain" label={t("purchase.editLabel", { lot: lotName })} onPress={onEdit} />
+        <IconButton
+          icon="pencil-outline"
+          variant="plain"
+          label={t("purchase.editLabel", { lot: lotName })}
+          onPress={onEdit}
+        />
       </View>
       <View className="gap-1.5">
         <ProgressBar progress={remainingGrams / purchase.grams} accessibilityLabel={lotName} />
         <AppText>{formatLotBalance(lot)}</AppText>
         {correction && (
           <AppText variant="caption" color="textMuted">
-            {t("correction.last", { date: formatDateWithYear(correction.date), weight: formatWeight(correction.remainingGrams) })}
+            {t("correction.last", {
+              date: formatDateWithYear(correction.date),
+              weight: formatWeight(correction.remainingGrams),
+            })}
           </AppText>
         )}
       </View>

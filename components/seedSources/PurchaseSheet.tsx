@@ -13,7 +13,11 @@ import { useServices } from "@/components/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/components/hooks/useStore";
 import { useUndoToast } from "@/components/hooks/useUndoToast";
 import { BagWeightField } from "@/components/seedSources/BagWeightField";
-import { createPurchaseFormSchema, type PurchaseFields, toPurchaseFormValues } from "@/domain/seeds/purchaseForm";
+import {
+  createPurchaseFormSchema,
+  type PurchaseFields,
+  toPurchaseFormValues,
+} from "@/domain/seeds/purchaseForm";
 import type { Purchase, SeedSource } from "@/domain/seeds/seedSource";
 import { selectToday } from "@/store/clock/todaySlice";
 import { deletePurchase, savePurchase } from "@/store/seeds/seedThunks";
@@ -54,7 +58,12 @@ export function PurchaseSheet({ source, purchase, onClose }: PurchaseSheetProps)
       onClose={onClose}
       footer={<Button label={t("purchase.save")} onPress={() => void handleSubmit(submitPurchase)()} />}
     >
-      <BagWeightField label={t("purchase.weight")} value={weight.field.value} error={weight.fieldState.error} onChange={weight.field.onChange} />
+      <BagWeightField
+        label={t("purchase.weight")}
+        value={weight.field.value}
+        error={weight.fieldState.error}
+        onChange={weight.field.onChange}
+      />
       <FormTextField
         control={control}
         name="lotNumber"
@@ -65,8 +74,19 @@ export function PurchaseSheet({ source, purchase, onClose }: PurchaseSheetProps)
         autoCorrect={false}
       />
       <FieldRow>
-        <DateField label={t("purchase.date")} value={date.value} maximumDate={today} onChange={date.onChange} />
-        <FormTextField control={control} name="price" label={t("purchase.price")} placeholder={t("common:optional")} keyboardType="decimal-pad" />
+        <DateField
+          label={t("purchase.date")}
+          value={date.value}
+          maximumDate={today}
+          onChange={date.onChange}
+        />
+        <FormTextField
+          control={control}
+          name="price"
+          label={t("purchase.price")}
+          placeholder={t("common:optional")}
+          keyboardType="decimal-pad"
+        />
       </FieldRow>
       {purchase && (
         <Button

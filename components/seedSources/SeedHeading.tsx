@@ -19,7 +19,14 @@ interface SeedHeadingProps {
 }
 
 /** A variety's picture beside two lines of text. */
-export function SeedHeading({ varietyId = "", title, subtitle, isLarge = false, trailing, children }: SeedHeadingProps): ReactElement {
+export function SeedHeading({
+  varietyId = "",
+  title,
+  subtitle,
+  isLarge = false,
+  trailing,
+  children,
+}: SeedHeadingProps): ReactElement {
   const { isLargeText } = useAppearance();
   const illustration = useAppSelector((state) => selectIllustration(state, varietyId));
   return (

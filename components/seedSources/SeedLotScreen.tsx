@@ -38,7 +38,10 @@ function createSection(id: SectionName, rows: Row[]): Row[] {
 function listRows({ customers, namedPlantings, inferredPlantings }: LotTrace): Row[] {
   const toPlantingRow = (planting: Planting): Row => ({ kind: "planting", id: planting.id, planting });
   return [
-    ...createSection("customers", customers.map((customer) => ({ kind: "customer", id: customer.name, customer }))),
+    ...createSection(
+      "customers",
+      customers.map((customer) => ({ kind: "customer", id: customer.name, customer })),
+    ),
     ...createSection("plantings", namedPlantings.map(toPlantingRow)),
     ...createSection("inferred", inferredPlantings.map(toPlantingRow)),
   ];
@@ -58,13 +61,22 @@ export default function SeedLotScreen({ route }: ScreenProps<"SeedLot">): ReactE
       case "heading":
         return (
           <Section title={t(`lot.${row.id}`)}>
-            {row.id === "inferred" && <AppText variant="caption" color="textMuted">{t("lot.inferredHint")}</AppText>}
+            {row.id === "inferred" && (
+              <AppText variant="caption" color="textMuted">
+                {t("lot.inferredHint")}
+              </AppText>
+            )}
           </Section>
         );
       case "customer":
         return (
           <Card padding="rows">
-            <ListRow icon="truck-outline" tone="presoak" title={row.customer.name} subtitle={formatDeliveries(row.customer)} />
+            <ListRow
+              icon="truck-outline"
+              tone="presoak"
+              title={row.customer.name}
+              subtitle={formatDeliveries(row.customer)}
+            />
           </Card>
         );
       case "planting":
@@ -76,7 +88,11 @@ export default function SeedLotScreen({ route }: ScreenProps<"SeedLot">): ReactE
     <Screen
       isScrollable={false}
       header={<Header title={t("lot.title")} />}
-      footer={plantingCount > 0 && <Button label={t("lot.share")} icon="share-variant-outline" onPress={shareReport} />}
+      footer={
+        plantingCount > 0 && (
+          <Button label={t("lot.share")} icon="share-variant-outline" onPress={shareReport} />
+        )
+      }
     >
       <FlashList
         data={listRows(trace)}
@@ -90,14 +106,26 @@ export default function SeedLotScreen({ route }: ScreenProps<"SeedLot">): ReactE
             {lot === undefined && <Banner message={t("lot.deletedPurchase")} />}
             {plantingCount > 0 && (
               <StatTileRow>
-                <StatTile value={formatNumber(plantingCount)} label={t("lot.plantingCount", { count: plantingCount })} />
+                <StatTile
+                  value={formatNumber(plantingCount)}
+                  label={t("lot.plantingCount", { count: plantingCount })}
+                />
                 <StatTile value={formatNumber(trayCount)} label={t("lot.trayCount", { count: trayCount })} />
-                <StatTile value={formatNumber(customers.length)} label={t("lot.customerCount", { count: customers.length })} />
+                <StatTile
+                  value={formatNumber(customers.length)}
+                  label={t("lot.customerCount", { count: customers.length })}
+                />
               </StatTileRow>
             )}
           </View>
         }
-        ListEmptyComponent={<EmptyState illustration={<SpotIllustration name="seeds" />} title={t("lot.emptyTitle")} message={t("lot.emptyMessage")} />}
+        ListEmptyComponent={
+          <EmptyState
+            illustration={<SpotIllustration name="seeds" />}
+            title={t("lot.emptyTitle")}
+            message={t("lot.emptyMessage")}
+          />
+        }
       />
     </Screen>
   );

@@ -31,10 +31,15 @@ export const SeedSourceCard = memo(function SeedSourceCard({ source }: { source:
         title={hasVariety ? formatVarietyName(varietyId) : supplierName}
         subtitle={hasVariety ? supplierName : formatVarietyName(varietyId)}
         trailing={
-<View className={isLargeText ? "" : "max-w-[40%] items-end gap-0.5"}>
-{balanceText !== undefined && <AppText weight="semibold">{balanceText}</AppText>}
-{priceText !== undefined && <AppText variant="caption" color="textMuted">{priceText}</AppText>}
-</View>}
+          <View className={isLargeText ? "" : "max-w-[40%] items-end gap-0.5"}>
+            {balanceText !== undefined && <AppText weight="semibold">{balanceText}</AppText>}
+            {priceText !== undefined && (
+              <AppText variant="caption" color="textMuted">
+                {priceText}
+              </AppText>
+            )}
+          </View>
+        }
       >
         <StockTag varietyId={varietyId} />
       </SeedHeading>

@@ -107,18 +107,26 @@ function SourceDetail({ source }: { source: SeedSource }): ReactElement {
           <View className="gap-4 pb-6">
             {emptyLots.length > 0 && (
               <Button
-                label={areEmptyLotsShown ? t("detail.hideUsedUp") : t("detail.showUsedUp", { count: emptyLots.length })}
+                label={
+                  areEmptyLotsShown
+                    ? t("detail.hideUsedUp")
+                    : t("detail.showUsedUp", { count: emptyLots.length })
+                }
                 variant="text"
                 onPress={() => {
                   setAreEmptyLotsShown(!areEmptyLotsShown);
                 }}
               />
             )}
-            <View className="pt-2"><DeleteSourceButton source={source} /></View>
+            <View className="pt-2">
+              <DeleteSourceButton source={source} />
+            </View>
           </View>
         }
       />
-      {sheet?.kind === "purchase" && <PurchaseSheet source={source} purchase={sheetLot?.purchase} onClose={closeSheet} />}
+      {sheet?.kind === "purchase" && (
+        <PurchaseSheet source={source} purchase={sheetLot?.purchase} onClose={closeSheet} />
+      )}
       {sheet?.kind === "correction" && sheetLot && <CorrectionSheet lot={sheetLot} onClose={closeSheet} />}
     </Screen>
   );
@@ -130,7 +138,11 @@ export default function SeedSourceDetailScreen({ route }: ScreenProps<"SeedSourc
   if (source !== undefined) return <SourceDetail source={source} />;
   return (
     <Screen header={<Header title={t("detail.title")} />}>
-      <EmptyState illustration={<SpotIllustration name="seeds" />} title={t("detail.missingTitle")} message={t("detail.missingMessage")} />
+      <EmptyState
+        illustration={<SpotIllustration name="seeds" />}
+        title={t("detail.missingTitle")}
+        message={t("detail.missingMessage")}
+      />
     </Screen>
   );
 }

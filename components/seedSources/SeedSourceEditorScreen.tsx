@@ -17,17 +17,30 @@ import { useServices } from "@/components/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/components/hooks/useStore";
 import { useUndoToast } from "@/components/hooks/useUndoToast";
 import type { ScreenProps } from "@/components/navigation/routes";
-import { type SeedSourceFields, seedSourceFormSchema, toSeedSourceFormValues } from "@/domain/seeds/seedSourceForm";
+import {
+  type SeedSourceFields,
+  seedSourceFormSchema,
+  toSeedSourceFormValues,
+} from "@/domain/seeds/seedSourceForm";
 import { selectHasSourcePlantings } from "@/store/seeds/lotTraceSelectors";
 import { selectSeedSourceById } from "@/store/seeds/seedSourceSelectors";
 import { saveSeedSource } from "@/store/seeds/seedThunks";
 import { selectVarieties, selectVarietyById } from "@/store/varieties/varietySelectors";
 
-function VarietySelectField({ value, onChange }: { value: string; onChange: (varietyId: string) => void }): ReactElement {
+function VarietySelectField({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange: (varietyId: string) => void;
+}): ReactElement {
   const { t } = useTranslation("seedSources");
   const varieties = useAppSelector(selectVarieties);
   const options = useMemo(
-    () => varieties.map(({ id, name }) => ({ value: id, label: name })).sort((first, second) => first.label.localeCompare(second.label)),
+    () =>
+      varieties
+        .map(({ id, name }) => ({ value: id, label: name }))
+        .sort((first, second) => first.label.localeCompare(second.label)),
     [varieties],
   );
   return (
@@ -41,7 +54,10 @@ function VarietySelectField({ value, onChange }: { value: string; onChange: (var
   );
 }
 
-export default function SeedSourceEditorScreen({ navigation, route }: ScreenProps<"SeedSourceEditor">): ReactElement {
+export default function SeedSourceEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<"SeedSourceEditor">): ReactElement {
   const { t } = useTranslation(["seedSources", "common"]);
   const dispatch = useAppDispatch();
   const showUndoToast = useUndoToast();
@@ -51,7 +67,9 @@ export default function SeedSourceEditorScreen({ navigation, route }: ScreenProp
   const source = useAppSelector((state) => selectSeedSourceById(state, seedSourceId));
   // Moving a lot to another variety would return the seed of its plantings to the stock.
   const lockedVariety = useAppSelector((state) =>
-    source?.varietyId !== undefined && selectHasSourcePlantings(state, seedSourceId) ? selectVarietyById(state, source.varietyId) : undefined,
+    source?.varietyId !== undefined && selectHasSourcePlantings(state, seedSourceId)
+      ? selectVarietyById(state, source.varietyId)
+      : undefined,
   );
   const { control, handleSubmit, formState } = useForm({
     defaultValues: toSeedSourceFormValues(source ?? route.params),
@@ -75,7 +93,12 @@ export default function SeedSourceEditorScreen({ navigation, route }: ScreenProp
       header={<Header title={t(isNew ? "editor.newTitle" : "editor.editTitle")} />}
       footer={<Button label={t("editor.save")} onPress={() => void handleSubmit(saveSource)()} />}
     >
-      <FormTextField control={control} name="supplierName" label={t("editor.supplierName")} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="supplierName"
+        label={t("editor.supplierName")}
+        autoCapitalize="words"
+      />
       {lockedVariety ? (
         <Field label={t("editor.variety")} hint={t("editor.varietyLocked")}>
           <AppText className="px-1">{lockedVariety.name}</AppText>
@@ -93,11 +116,28 @@ export default function SeedSourceEditorScreen({ navigation, route }: ScreenProp
         autoCorrect={false}
       />
       <FieldRow>
-        <FormTextField control={control} name="pricePerUnit" label={t("editor.price")} placeholder={t("common:optional")} keyboardType="decimal-pad" />
-        <FormTextField control={control} name="unit" label={t("editor.unit")} placeholder={t("editor.unitPlaceholder")} autoCapitalize="none" />
+        <FormTextField
+          control={control}
+          name="pricePerUnit"
+          label={t("editor.price")}
+          placeholder={t("common:optional")}
+          keyboardType="decimal-pad"
+        />
+        <FormTextField
+          control={control}
+          name="unit"
+          label={t("editor.unit")}
+          placeholder={t("editor.unitPlaceholder")}
+          autoCapitalize="none"
+        />
       </FieldRow>
       <Card padding="rows" className="mt-1">
-        <SwitchRow title={t("editor.affiliate")} subtitle={t("editor.affiliateHint")} isChecked={isAffiliate.value} onChange={isAffiliate.onChange} />
+        <SwitchRow
+          title={t("editor.affiliate")}
+          subtitle={t("editor.affiliateHint")}
+          isChecked={isAffiliate.value}
+          onChange={isAffiliate.onChange}
+        />
       </Card>
       {leaveDialog}
     </Screen>

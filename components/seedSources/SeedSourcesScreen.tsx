@@ -28,7 +28,11 @@ function ShoppingListCard({ onPress }: { onPress: () => void }): ReactElement {
         icon="cart-outline"
         tone={lowCount > 0 ? "light" : "accent"}
         title={t("shopping.title")}
-        subtitle={lowCount > 0 ? t("list.lowCount", { count: lowCount }) : t("list.shoppingHint", { count: PLAN_WEEK_COUNT })}
+        subtitle={
+          lowCount > 0
+            ? t("list.lowCount", { count: lowCount })
+            : t("list.shoppingHint", { count: PLAN_WEEK_COUNT })
+        }
         onPress={onPress}
       />
     </Card>
@@ -60,7 +64,11 @@ export default function SeedSourcesScreen({ navigation }: ScreenProps<"SeedSourc
   if (!hasSources) {
     return (
       <Screen header={<Header title={t("title")} />} footer={addButton}>
-        <EmptyState illustration={<SpotIllustration name="seeds" />} title={t("list.emptyTitle")} message={t("list.emptyMessage")} />
+        <EmptyState
+          illustration={<SpotIllustration name="seeds" />}
+          title={t("list.emptyTitle")}
+          message={t("list.emptyMessage")}
+        />
         {shoppingListCard}
         <BundledSuppliers />
       </Screen>
@@ -81,7 +89,11 @@ export default function SeedSourcesScreen({ navigation }: ScreenProps<"SeedSourc
           </View>
         }
         ListEmptyComponent={
-          <EmptyState illustration={<SpotIllustration name="search" />} title={t("common:noMatch.title")} message={t("common:noMatch.message")} />
+          <EmptyState
+            illustration={<SpotIllustration name="search" />}
+            title={t("common:noMatch.title")}
+            message={t("common:noMatch.message")}
+          />
         }
         ListFooterComponent={<View className="pb-6">{query === "" && <BundledSuppliers />}</View>}
       />

@@ -42,7 +42,10 @@ export function ShoppingItemCard({ item }: { item: ShoppingItem }): ReactElement
         <SeedHeading
           varietyId={varietyId}
           title={title}
-          subtitle={t("shopping.detail", { remaining: formatWeight(item.remainingGrams), needed: formatWeight(item.neededGrams) })}
+          subtitle={t("shopping.detail", {
+            remaining: formatWeight(item.remainingGrams),
+            needed: formatWeight(item.neededGrams),
+          })}
         >
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
             <AppText variant="title">{t("shopping.buy", { weight })}</AppText>
@@ -55,7 +58,11 @@ export function ShoppingItemCard({ item }: { item: ShoppingItem }): ReactElement
         icon="seed-outline"
         tone="stack"
         title={source.supplierName}
-        subtitle={estimatedPrice === undefined ? undefined : t("shopping.estimate", { price: formatPrice(estimatedPrice) })}
+        subtitle={
+          estimatedPrice === undefined
+            ? undefined
+            : t("shopping.estimate", { price: formatPrice(estimatedPrice) })
+        }
         onPress={() => {
           navigation.navigate("SeedSourceDetail", { seedSourceId: source.id });
         }}

@@ -31,7 +31,11 @@ export default function ShoppingListScreen(): ReactElement {
   const header = <Header title={t("shopping.title")} />;
 
   function formatItem({ varietyId, shortfallGrams, runOutDate, source }: ShoppingItem): string {
-    const values = { name: formatVarietyName(varietyId), weight: formatWeight(shortfallGrams), date: formatDate(runOutDate) };
+    const values = {
+      name: formatVarietyName(varietyId),
+      weight: formatWeight(shortfallGrams),
+      date: formatDate(runOutDate),
+    };
     return `- ${joinDetails([t("shopping.reportItem", values), source?.supplierName])}`;
   }
 
@@ -55,17 +59,27 @@ export default function ShoppingListScreen(): ReactElement {
     );
   }
   return (
-    <Screen isScrollable={false} header={header} footer={<Button label={t("shopping.share")} icon="share-variant-outline" onPress={shareList} />}>
+    <Screen
+      isScrollable={false}
+      header={header}
+      footer={<Button label={t("shopping.share")} icon="share-variant-outline" onPress={shareList} />}
+    >
       <FlashList
         data={items}
         keyExtractor={({ varietyId }) => varietyId}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<AppText color="textMuted" className="pb-3">{t("shopping.intro", { count: PLAN_WEEK_COUNT })}</AppText>}
+        ListHeaderComponent={
+          <AppText color="textMuted" className="pb-3">
+            {t("shopping.intro", { count: PLAN_WEEK_COUNT })}
+          </AppText>
+        }
         renderItem={({ item }) => (
           <View className="gap-2 pb-3">
             {item === untrackedItems[0] && (
               <Section title={t("shopping.untracked")}>
-                <AppText variant="caption" color="textMuted">{t("shopping.untrackedHint")}</AppText>
+                <AppText variant="caption" color="textMuted">
+                  {t("shopping.untrackedHint")}
+                </AppText>
               </Section>
             )}
             <ShoppingItemCard item={item} />

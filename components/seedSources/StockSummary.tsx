@@ -22,7 +22,13 @@ export function StockSummary({ source }: { source: SeedSource }): ReactElement |
     const openEditor = (): void => {
       navigation.navigate("SeedSourceEditor", { seedSourceId: source.id });
     };
-    return <Banner tone="light" message={t("detail.noVariety")} action={{ label: t("detail.chooseVariety"), onPress: openEditor }} />;
+    return (
+      <Banner
+        tone="light"
+        message={t("detail.noVariety")}
+        action={{ label: t("detail.chooseVariety"), onPress: openEditor }}
+      />
+    );
   }
 
   const { lots, remainingGrams, neededGrams, shortfallGrams, runOutDate } = forecast;
@@ -32,19 +38,33 @@ export function StockSummary({ source }: { source: SeedSource }): ReactElement |
       <StatTileRow>
         <StatTile value={formatWeight(remainingGrams)} label={t("stock.inStock")} />
         <StatTile value={formatWeight(neededGrams)} label={t("stock.needed", { count: PLAN_WEEK_COUNT })} />
-        {runOutDate !== undefined && <StatTile value={formatShortDate(runOutDate)} label={t("stock.runOutLabel")} tone={isLow ? "danger" : undefined} />}
+        {runOutDate !== undefined && (
+          <StatTile
+            value={formatShortDate(runOutDate)}
+            label={t("stock.runOutLabel")}
+            tone={isLow ? "danger" : undefined}
+          />
+        )}
       </StatTileRow>
       {lots.length > source.purchases.length && (
-        <AppText variant="caption" color="textMuted">{t("stock.allSources")}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {t("stock.allSources")}
+        </AppText>
       )}
       {isLow && runOutDate !== undefined && (
         <Banner
           tone="light"
           icon="cart-outline"
-          message={t("stock.buy", { weight: formatWeight(shortfallGrams), date: formatDate(runOutDate), count: PLAN_WEEK_COUNT })}
+          message={t("stock.buy", {
+            weight: formatWeight(shortfallGrams),
+            date: formatDate(runOutDate),
+            count: PLAN_WEEK_COUNT,
+          })}
         />
       )}
-      {runOutDate === undefined && neededGrams > 0 && <Banner tone="accent" icon="check-circle-outline" message={t("stock.sufficient")} />}
+      {runOutDate === undefined && neededGrams > 0 && (
+        <Banner tone="accent" icon="check-circle-outline" message={t("stock.sufficient")} />
+      )}
     </>
   );
 }

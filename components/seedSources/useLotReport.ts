@@ -27,31 +27,60 @@ export function useLotReport(lot: LotBalance | undefined, trace: LotTrace): LotR
   const [latestPlanting] = trace.namedPlantings;
   const varietyId = lot?.source.varietyId ?? latestPlanting?.varietyId;
   const title = formatLotName(lot?.purchase.lotNumber ?? latestPlanting?.seedLot?.lotNumber ?? "");
-  const subtitle = joinDetails([latestPlanting?.varietySnapshot.name ?? formatVarietyName(varietyId), lot?.source.supplierName]);
+  const subtitle = joinDetails([
+    latestPlanting?.varietySnapshot.name ?? formatVarietyName(varietyId),
+    lot?.source.supplierName,
+  ]);
 
   function formatDeliveries({ deliveryCount, firstDate, lastDate }: LotCustomer): string {
-    return t("lot.deliveries", { count: deliveryCount, firstDate: formatDateWithYear(firstDate), lastDate: formatDateWithYear(lastDate) });
+    return t("lot.deliveries", {
+      count: deliveryCount,
+      firstDate: formatDateWithYear(firstDate),
+      lastDate: formatDateWithYear(lastDate),
+    });
   }
 
-  function formatPlanting({ plantDate, varietySnapshot, trayCount, trayLabel, harvests, allocations }: Planting): string[] {
-    const summary = t("lot.reportPlanting", { date: formatDateWithYear(plantDate), name: varietySnapshot.name, count: trayCount });
+  function formatPlanting({
+    plantDate,
+    varietySnapshot,
+    trayCount,
+    trayLabel,
+    harvests,
+    allocations,
+  }: Planting): string[] {
+    const summary = t("lot.reportPlanting", {
+      date: formatDateWithYear(plantDate),
+      name: varietySnapshot.name,
+      count: trayCount,
+    });
     const cuts = harvests.map(({ date }) => t("lot.reportHarvest", { date: formatDateWithYear(date) }));
     return [
       `- ${joinDetails([summary, trayLabel, ...cuts])}`,
       ...allocations.map(
-        ({ customerName, deliveryDate }) => `    ${t("lot.reportAllocation", { name: customerName, date: formatDateWithYear(deliveryDate) })}`,
+        ({ customerName, deliveryDate }) =>
+          `    ${t("lot.reportAllocation", { name: customerName, date: formatDateWithYear(deliveryDate) })}`,
       ),
     ];
   }
 
   function shareReport(): void {
     // The price stays out: the report goes to customers and inspectors.
-    const purchaseLines = lot ? [joinDetails([t("purchase.bought", { date: formatDateWithYear(lot.purchase.date) }), formatLotBalance(lot)])] : [];
+    const purchaseLines = lot
+      ? [
+          joinDetails([
+            t("purchase.bought", { date: formatDateWithYear(lot.purchase.date) }),
+            formatLotBalance(lot),
+          ]),
+        ]
+      : [];
     shareLines(t("lot.reportFileName"), [
       t("lot.reportTitle", { date: formatDateWithYear(today) }),
       joinDetails([title, subtitle]),
       ...purchaseLines,
-      ...formatSection(t("lot.customers"), trace.customers.map((customer) => `- ${joinDetails([customer.name, formatDeliveries(customer)])}`)),
+      ...formatSection(
+        t("lot.customers"),
+        trace.customers.map((customer) => `- ${joinDetails([customer.name, formatDeliveries(customer)])}`),
+      ),
       ...formatSection(t("lot.plantings"), trace.namedPlantings.flatMap(formatPlanting)),
       ...formatSection(t("lot.inferred"), trace.inferredPlantings.flatMap(formatPlanting)),
     ]);

@@ -25,7 +25,10 @@ export function sumRemainingGrams(lots: readonly LotBalance[]): number {
 }
 
 /** `lots` is oldest first. The stocked lots keep that order, in which they are used; the empty ones reverse it. */
-export function partitionLots(lots: readonly LotBalance[]): { stockedLots: LotBalance[]; emptyLots: LotBalance[] } {
+export function partitionLots(lots: readonly LotBalance[]): {
+  stockedLots: LotBalance[];
+  emptyLots: LotBalance[];
+} {
   return {
     stockedLots: lots.filter((lot) => lot.remainingGrams > 0),
     emptyLots: lots.filter((lot) => lot.remainingGrams === 0).reverse(),

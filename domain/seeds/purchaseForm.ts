@@ -28,12 +28,16 @@ function toBagWeightInput(grams: number | undefined, weightUnit: WeightUnit): Ba
 }
 
 /** Input that still equals `initial.input` gives exactly `initial.grams`, so saving never rounds a weight. */
-function createBagGramsSchema(initial?: { input: BagWeightInput; grams: number }): z.ZodType<number | undefined, BagWeightInput> {
+function createBagGramsSchema(initial?: {
+  input: BagWeightInput;
+  grams: number;
+}): z.ZodType<number | undefined, BagWeightInput> {
   return bagWeightInputSchema.transform(({ amount, unit }, context) => {
     if (amount === initial?.input.amount && unit === initial.input.unit) return initial.grams;
     const result = numberInputSchema.safeParse(amount);
     if (result.success) return result.data === undefined ? undefined : result.data * GRAMS_PER_BAG_UNIT[unit];
-    for (const { message } of result.error.issues) context.issues.push({ code: "custom", input: amount, message });
+    for (const { message } of result.error.issues)
+      context.issues.push({ code: "custom", input: amount, message });
     return z.NEVER;
   });
 }
@@ -47,7 +51,11 @@ export interface PurchaseFormValues {
   price: string;
 }
 
-export function toPurchaseFormValues(purchase: Purchase | undefined, weightUnit: WeightUnit, today: LocalDate): PurchaseFormValues {
+export function toPurchaseFormValues(
+  purchase: Purchase | undefined,
+  weightUnit: WeightUnit,
+  today: LocalDate,
+): PurchaseFormValues {
   return {
     grams: toBagWeightInput(purchase?.grams, weightUnit),
     lotNumber: purchase?.lotNumber ?? "",
@@ -57,7 +65,10 @@ export function toPurchaseFormValues(purchase: Purchase | undefined, weightUnit:
 }
 
 /** `purchase` is the one being edited. */
-export function createPurchaseFormSchema(purchase: Purchase | undefined, weightUnit: WeightUnit): z.ZodType<PurchaseFields, PurchaseFormValues> {
+export function createPurchaseFormSchema(
+  purchase: Purchase | undefined,
+  weightUnit: WeightUnit,
+): z.ZodType<PurchaseFields, PurchaseFormValues> {
   const initial = purchase && { input: toBagWeightInput(purchase.grams, weightUnit), grams: purchase.grams };
   return z.object({
     grams: createBagGramsSchema(initial).pipe(purchaseSchema.shape.grams),

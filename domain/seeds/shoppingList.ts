@@ -21,12 +21,15 @@ function listItems(forecast: StockForecast): ShoppingItem[] {
   const { lots, shortfallGrams, runOutDate } = forecast;
   if (shortfallGrams === 0 || runOutDate === undefined) return [];
   const purchase = lots.filter((lot) => lot.purchase.price !== undefined).at(-1)?.purchase;
-  const estimatedPrice = purchase?.price === undefined ? undefined : (shortfallGrams * purchase.price) / purchase.grams;
+  const estimatedPrice =
+    purchase?.price === undefined ? undefined : (shortfallGrams * purchase.price) / purchase.grams;
   return [{ ...forecast, runOutDate, source: lots.at(-1)?.source, estimatedPrice }];
 }
 
 export function createShoppingList(forecasts: readonly StockForecast[]): ShoppingList {
-  const items = forecasts.flatMap(listItems).sort((first, second) => compareDates(first.runOutDate, second.runOutDate));
+  const items = forecasts
+    .flatMap(listItems)
+    .sort((first, second) => compareDates(first.runOutDate, second.runOutDate));
   return {
     shortItems: items.filter(({ lots }) => lots.length > 0),
     untrackedItems: items.filter(({ lots }) => lots.length === 0),

@@ -8,13 +8,21 @@ import { selectSeedSourceById } from "@/store/seeds/seedSourceSelectors";
 import type { RootState } from "@/store/storeTypes";
 
 /** Undefined when the source or the purchase was deleted. */
-export function selectLot(state: RootState, seedSourceId: string, purchaseId: string): LotBalance | undefined {
+export function selectLot(
+  state: RootState,
+  seedSourceId: string,
+  purchaseId: string,
+): LotBalance | undefined {
   const source = selectSeedSourceById(state, seedSourceId);
   return source && selectSourceLots(state, source).find(({ purchase }) => purchase.id === purchaseId);
 }
 
 export const selectLotTrace = createSelector(
-  [selectAllPlantings, selectLot, (_state: RootState, _seedSourceId: string, purchaseId: string) => purchaseId],
+  [
+    selectAllPlantings,
+    selectLot,
+    (_state: RootState, _seedSourceId: string, purchaseId: string) => purchaseId,
+  ],
   (plantings, lot, purchaseId) => traceLot(plantings, purchaseId, lot?.inferredPlantingIds ?? []),
 );
 

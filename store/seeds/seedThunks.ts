@@ -10,7 +10,8 @@ import type { AppThunk } from "@/store/storeTypes";
 /** Creates the source, or edits the one with `seedSourceId` and keeps its purchases. */
 export function saveSeedSource(seedSourceId: string, fields: SeedSourceFields): AppThunk<ChangeReceipt> {
   return (dispatch, getState, { clock }) => {
-    const source = getState().seedSources.get(seedSourceId) ?? createSeedSource(seedSourceId, fields, clock.getNow());
+    const source =
+      getState().seedSources.get(seedSourceId) ?? createSeedSource(seedSourceId, fields, clock.getNow());
     return dispatch(saveRecords({ seedSources: [{ ...source, ...fields, deleted: false }] }));
   };
 }
@@ -23,7 +24,9 @@ export function deleteSeedSource(source: SeedSource): AppThunk<ChangeReceipt> {
 export function savePurchase(source: SeedSource, purchase: Purchase): AppThunk<ChangeReceipt> {
   return (dispatch, getState) => {
     const plantings = selectAllPlantings(getState())
-      .filter(({ seedLot }) => seedLot?.purchaseId === purchase.id && seedLot.lotNumber !== purchase.lotNumber)
+      .filter(
+        ({ seedLot }) => seedLot?.purchaseId === purchase.id && seedLot.lotNumber !== purchase.lotNumber,
+      )
       .map((planting) => ({ ...planting, seedLot: toSeedLot({ source, purchase }) }));
     return dispatch(saveRecords({ seedSources: [putPurchase(source, purchase)], plantings }));
   };
@@ -33,7 +36,11 @@ export function deletePurchase(source: SeedSource, purchaseId: string): AppThunk
   return saveRecords({ seedSources: [removePurchase(source, purchaseId)] });
 }
 
-export function recordCorrection(source: SeedSource, purchaseId: string, remainingGrams: number): AppThunk<ChangeReceipt> {
+export function recordCorrection(
+  source: SeedSource,
+  purchaseId: string,
+  remainingGrams: number,
+): AppThunk<ChangeReceipt> {
   return (dispatch, getState, { clock, createId }) => {
     const correction = {
       id: createId(),
@@ -42,6 +49,8 @@ export function recordCorrection(source: SeedSource, purchaseId: string, remaini
       recordedAt: clock.getNow().toISOString(),
       remainingGrams,
     };
-    return dispatch(saveRecords({ seedSources: [{ ...source, corrections: [...source.corrections, correction] }] }));
+    return dispatch(
+      saveRecords({ seedSources: [{ ...source, corrections: [...source.corrections, correction] }] }),
+    );
   };
 }

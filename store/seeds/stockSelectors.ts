@@ -17,7 +17,9 @@ const selectDemandsByVarietyId = createSelector(
   [selectOpenPlantings, selectPendingSowings, selectVarietiesById, selectToday],
   (plantings, sowings, varietiesById, today) =>
     groupByVariety([
-      ...plantings.filter((planting) => !isSeedTaken(planting, today)).map((planting) => getPlantingDemand(planting, today)),
+      ...plantings
+        .filter((planting) => !isSeedTaken(planting, today))
+        .map((planting) => getPlantingDemand(planting, today)),
       ...sowings.map(({ varietyId, plantDate, seedGrams }) => ({
         varietyId,
         date: getDemandDate(plantDate, varietiesById.get(varietyId)?.presoakHours ?? 0, today),
@@ -29,7 +31,9 @@ const selectDemandsByVarietyId = createSelector(
 type LotsByVarietyId = ReadonlyMap<string, readonly LotBalance[]>;
 
 function haveSameLots(first: LotsByVarietyId, second: LotsByVarietyId): boolean {
-  return first.size === second.size && [...first].every(([varietyId, lots]) => second.get(varietyId) === lots);
+  return (
+    first.size === second.size && [...first].every(([varietyId, lots]) => second.get(varietyId) === lots)
+  );
 }
 
 const selectLotsByVarietyId = lruMemoize(
