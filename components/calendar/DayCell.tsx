@@ -60,10 +60,10 @@ export const DayCell = memo(function DayCell({
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onSelect(day.date)}
-      className="min-h-11 flex-1 items-center gap-0.5 pt-0.5 active:opacity-60"
+      className="min-h-11 flex-1 items-center gap-px pb-1 active:opacity-60"
     >
       <View
-        className={`min-h-[32px] items-center justify-center rounded-full border-2 ${isLargeText ? "self-stretch" : "min-w-[32px]"} ${isSelected ? "bg-button" : unselectedClass} ${isToday && !isSelected ? "border-accent" : "border-transparent"}`}
+        className={`min-h-[30px] items-center justify-center rounded-full border-2 ${isLargeText ? "self-stretch" : "min-w-[30px]"} ${isSelected ? "bg-button" : unselectedClass} ${isToday && !isSelected ? "border-accent" : "border-transparent"}`}
       >
         <AppText
           variant={isLargeText ? "caption" : "body"}

@@ -88,10 +88,12 @@ function listPackingItems({ date, packingLists }: WorkDay, options: AgendaOption
 function listDayItems(day: WorkDay, isFirstDay: boolean, options: AgendaOptions): AgendaItem[] {
   const { date, jobs, germinatingVarietyNames: varietyNames } = day;
   const { today, wateredTrayCount } = options;
+  const jobItems = listJobItems(date, jobs, options);
+  const packingItems = listPackingItems(day, options);
   const items = [
     createHeading(date, isFirstDay || date <= today ? jobs : []),
-    ...listJobItems(date, jobs, options),
-    ...listPackingItems(day, options),
+    // The calendar's one collapsed packing row would be hard to find below a busy day's jobs.
+    ...(options.layout === "calendar" ? packingItems.concat(jobItems) : jobItems.concat(packingItems)),
   ];
   if (varietyNames.length > 0) items.push({ kind: "germination", key: `${date}:germination`, varietyNames });
   if (date === today && wateredTrayCount > 0) {
