@@ -98,7 +98,7 @@ export function CalendarCard({ selectedDate, onSelect }: CalendarCardProps): Rea
           />
         </View>
       </View>
-      <View aria-hidden className="flex-row">
+      <View aria-hidden className="flex-row pb-1">
         {listDates(getWeekStart(today, firstWeekday), DAYS_PER_WEEK).map((date) => (
           <AppText key={date} variant="micro" color="textMuted" className="flex-1 text-center">
             {formatWeekday(date, "narrow")}

@@ -66,7 +66,8 @@ export const DayCell = memo(function DayCell({
         className={`min-h-[30px] items-center justify-center rounded-full border-2 ${isLargeText ? "self-stretch" : "min-w-[30px]"} ${isSelected ? "bg-button" : unselectedClass} ${isToday && !isSelected ? "border-accent" : "border-transparent"}`}
       >
         <AppText
-          variant={isLargeText ? "caption" : "body"}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           weight={isSelected || isToday || day.hasOverdueJob ? "bold" : "regular"}
           color={isSelected ? "onButton" : unselectedColor}
         >

@@ -31,21 +31,24 @@ export function JobRow({ job, isNested, actions }: JobRowProps): ReactElement {
   const trays = t("steps:trayCount", { count: job.trayCount });
   const seed = seedGrams > 0 ? t("job.seed", { weight: formatWeight(seedGrams) }) : "";
   const until = harvestEndDate ? t("job.until", { date: formatShortDate(harvestEndDate) }) : "";
-  const name = [getActionName(action, "full"), varietyName, trayLabel, formatDate(job.date)];
+  const date = formatDate(job.date);
+  const title = isNested && trayLabel !== "" ? trayLabel : varietyName;
+  const tagLabel = isNested ? "" : getActionName(action, "short");
+  const details = [trays, isNested ? "" : trayLabel, seed, until];
 
   const card = (
     <AgendaCard
-      title={isNested && trayLabel !== "" ? trayLabel : varietyName}
+      title={title}
       warning={warning}
-      details={[trays, isNested ? "" : trayLabel, seed, until]}
-      accessibilityLabel={[...name, warning, trays, seed, until].filter(Boolean).join(", ")}
+      details={details}
+      accessibilityLabel={[title, tagLabel, warning, ...details, date].filter(Boolean).join(", ")}
       picture={!isNested && <VarietyThumbnail illustration={illustration} size={44} />}
-      tag={!isNested && <Tag label={getActionName(action, "short")} {...JOB_APPEARANCE[action]} />}
+      tag={!isNested && <Tag label={tagLabel} {...JOB_APPEARANCE[action]} />}
       isDone={event.done}
       onPress={() => actions.openPlanting(event.plantingId)}
       checkbox={
         <Checkbox
-          label={name.filter(Boolean).join(", ")}
+          label={[getActionName(action, "full"), varietyName, trayLabel, date].filter(Boolean).join(", ")}
           isChecked={event.done}
           onChange={() => actions.toggleEvent(event)}
         />

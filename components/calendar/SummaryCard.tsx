@@ -23,24 +23,28 @@ export function SummaryCard(): ReactElement {
     return t(summary.doneJobCount > 0 ? "summary.allDone" : "summary.noJobs");
   }
 
-  function describeTrays(): string {
+  function listTrayCounts(): string[] {
     const parts = [];
     if (growingTrayCount > 0) parts.push(t("summary.growing", { count: growingTrayCount }));
     if (readyTrayCount > 0) parts.push(t("summary.ready", { count: readyTrayCount }));
-    if (parts.length > 0) return parts.join(" · ");
+    if (parts.length > 0) return parts;
     const count = summary.plannedTrayCount;
-    return count > 0 ? t("summary.planned", { count }) : t("summary.noTrays");
+    return [count > 0 ? t("summary.planned", { count }) : t("summary.noTrays")];
   }
 
   return (
     <HeroCard className="flex-row items-center gap-1">
       <View accessible className="flex-1">
-        <AppText variant={isLargeText ? "body" : "title"} weight="semibold" color="onHero">
+        <AppText variant="title" color="onHero">
           {getTitle()}
         </AppText>
-        <AppText variant="caption" color="onHero">
-          {describeTrays()}
-        </AppText>
+        <View className="flex-row flex-wrap gap-x-2.5">
+          {listTrayCounts().map((text) => (
+            <AppText key={text} variant="caption" color="onHero" className="shrink">
+              {text}
+            </AppText>
+          ))}
+        </View>
       </View>
       {!isLargeText && (
         <View className="-my-3 -mr-2 w-[34%] max-w-[128px]">

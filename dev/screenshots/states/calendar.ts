@@ -20,6 +20,16 @@ const states: ScreenState[] = [
   },
   { name: "calendar-farm", scenario: "farm", open: waitForApp },
   {
+    name: "calendar-packing",
+    scenario: "farm",
+    open: async (page) => {
+      await page
+        .getByRole("button", { name: /^Pack for/ })
+        .first()
+        .click();
+    },
+  },
+  {
     name: "calendar-overdue",
     scenario: "farm",
     open: async (page) => {

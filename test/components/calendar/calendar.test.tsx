@@ -67,7 +67,7 @@ describe("Calendar", () => {
 
   test("a row opens its planting", async () => {
     const { user, navigationRef } = await renderCalendar([buildPlanting()]);
-    await user.press(getButton(/^Lights on, Radish/));
+    await user.press(getButton(/^Radish, Lights on/));
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: "PlantingDetail",
       params: { plantingId: "planting-1" },
@@ -85,7 +85,7 @@ describe("Calendar", () => {
     const { navigate } = await renderCalendar([buildPlanting()]);
     await navigate("Tabs", { screen: "Calendar", params: { date: "2026-09-11" } });
     expect(getDay(/^Friday, Sep 11/)).toBeChecked();
-    expect(getButton(/^Ready to cut, Radish.*until Sep 13/)).toBeOnTheScreen();
+    expect(getButton(/^Radish, Ready to cut.*until Sep 13/)).toBeOnTheScreen();
   });
 
   test("a swipe shows the next month, and Back to today returns", async () => {
