@@ -114,7 +114,7 @@ export function CalendarCard({ selectedDate, onSelect }: CalendarCardProps): Rea
                   <View key={dayIndex} className="flex-1" />
                 ) : (
                   <DayCell
-                    key={dayIndex}
+                    key={day.date}
                     day={day}
                     isSelected={day.date === selectedDate}
                     isToday={day.date === today}

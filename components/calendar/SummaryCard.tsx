@@ -33,21 +33,17 @@ export function SummaryCard(): ReactElement {
   }
 
   return (
-    <HeroCard className="flex-row items-center gap-1">
+    <HeroCard className="flex-row items-center">
       <View accessible className="flex-1">
         <AppText variant="title" color="onHero">
           {getTitle()}
         </AppText>
-        <View className="flex-row flex-wrap gap-x-2.5">
-          {listTrayCounts().map((text) => (
-            <AppText key={text} variant="caption" color="onHero" className="shrink">
-              {text}
-            </AppText>
-          ))}
-        </View>
+        <AppText variant="caption" color="onHero">
+          {listTrayCounts().join(isLargeText ? "\n" : " · ")}
+        </AppText>
       </View>
       {!isLargeText && (
-        <View className="-my-3 -mr-2 w-[34%] max-w-[128px]">
+        <View className="-my-3 -mr-2.5 w-[30%] max-w-[128px]">
           <TrayIllustration illustration={illustration} stage={featuredTray?.stage ?? "planned"} />
         </View>
       )}

@@ -36,8 +36,8 @@ test("prints the done and the open part of a group as separate rows", () => {
     buildPlanting({ id: "open", trayCount: 3 }),
   ];
   const rows = renderPage(plantings, "2026-09-01").split("<tr>");
-  expect(rows.find((row) => row.includes("2 trays of radish"))).toContain("✓");
-  expect(rows.find((row) => row.includes("3 trays of radish"))).not.toContain("✓");
+  expect(rows.find((row) => row.includes("radish in 2 trays"))).toContain("✓");
+  expect(rows.find((row) => row.includes("radish in 3 trays"))).not.toContain("✓");
 });
 
 test("prints overdue work above the day", () => {
