@@ -11,6 +11,7 @@ import { PermissionExplanation } from "@/components/common/PermissionExplanation
 import { useAnnouncement } from "@/components/common/useAnnouncement";
 import { useGuardedTask } from "@/components/hooks/useGuardedTask";
 import { useServices } from "@/components/hooks/useServices";
+import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 
 export interface ScanRejection {
   title: string;
@@ -44,7 +45,7 @@ export function QrScanFlow({ purpose, onScan }: QrScanFlowProps): ReactElement |
   if (!permission.isGranted && permission.canAskAgain) {
     return (
       <PermissionExplanation
-        icon="camera-outline"
+        illustration={<SpotIllustration name="camera" />}
         title={t(`${purpose}.title`)}
         reasons={[
           { icon: "qrcode-scan", title: t(`${purpose}.reason`), subtitle: t(`${purpose}.reasonDetail`) },
@@ -82,6 +83,7 @@ export function QrScanFlow({ purpose, onScan }: QrScanFlowProps): ReactElement |
       <View className="gap-3">
         <EmptyState
           icon={scan.rejection ? "qrcode-remove" : "check"}
+          tone={scan.rejection ? "danger" : "accent"}
           title={scan.rejection?.title ?? t("scanned")}
           message={scan.rejection?.message}
         />

@@ -4,6 +4,13 @@ import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
 import { renderUnicodeCompact } from "uqr";
 
+import { STAND_IN_PAIRING_CODE } from "@/dev/sync/memoryDesktop";
+import { STAND_IN_MODES, startStandInDesktop } from "@/dev/sync/standInDesktop";
+import { formatDesktopAddress } from "@/domain/sync/desktopAddress";
+
+/** Not the companion's port, so that both can run at once. */
+const STAND_IN_PORT = 8766;
+
 function printAddresses(port: string): void {
   const lanAddress = Object.values(networkInterfaces())
     .flatMap((addresses) => addresses ?? [])
@@ -15,6 +22,19 @@ function printAddresses(port: string): void {
     console.log(`${renderUnicodeCompact(phoneUrl)}\n\nPhone:   ${phoneUrl} (Expo Go, on the same network)`);
   }
   console.log(`Browser: http://localhost:${port}\n`);
+}
+
+async function startSyncStandIn(): Promise<void> {
+  const { address } = await startStandInDesktop(STAND_IN_PORT).catch((error: unknown) => {
+    if (error instanceof Error && "code" in error && error.code === "EADDRINUSE")
+      return startStandInDesktop();
+    throw error;
+  });
+  const baseUrl = `http://${formatDesktopAddress(address)}`;
+  console.log(
+    `Sync:    ${baseUrl}, pairing code ${STAND_IN_PAIRING_CODE} (a stand-in desktop, for the browser)`,
+  );
+  console.log(`         curl -X PUT ${baseUrl}/mode/MODE, with one of ${STAND_IN_MODES.join(", ")}\n`);
 }
 
 function startMetro(port: string, shouldClearCache: boolean): void {
@@ -34,5 +54,5 @@ const { values } = parseArgs({
 });
 
 printAddresses(values.port);
-// Local servers start here. They run in this process, which exits with Metro.
-startMetro(values.port, values.clear);
+// The stand-in runs in this process, which exits with Metro.
+void startSyncStandIn().then(() => startMetro(values.port, values.clear));

@@ -1,0 +1,90 @@
+import type { z } from "zod";
+
+import { formatDesktopAddress } from "@/domain/sync/desktopAddress";
+import type { DesktopAddress } from "@/domain/sync/syncState";
+import {
+  describeInvalidField,
+  pairReplySchema,
+  type SyncReply,
+  syncReplySchema,
+  type SyncRequest,
+} from "@/domain/sync/wireFormat";
+import type { Network } from "@/services/AppServices";
+import { DeadlineExceededError, fetchWithDeadline, type TextResponse } from "@/services/fetchWithDeadline";
+import { SyncError, type SyncFailure } from "@/store/sync/syncFailure";
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const RETRY_DELAY_MS = 1000;
+const HTTP_UNAUTHORIZED = 401;
+
+interface Call<Reply> {
+  path: string;
+  body: unknown;
+  headers?: Record<string, string>;
+  replySchema: z.ZodType<Reply>;
+  unauthorizedFailure: SyncFailure;
+}
+
+/** Retries a failed connection: on iOS, requests fail while the local network permission alert is shown. */
+async function fetchWithRetries(network: Network, url: string, init: RequestInit): Promise<TextResponse> {
+  const deadline = Date.now() + REQUEST_TIMEOUT_MS;
+  let cause = "no reply";
+  while (Date.now() < deadline) {
+    try {
+      return await fetchWithDeadline(network.fetch, url, init, deadline - Date.now());
+    } catch (error) {
+      if (error instanceof DeadlineExceededError) break;
+      cause = "connection failed";
+    }
+    await new Promise((resolve) => setTimeout(resolve, Math.min(RETRY_DELAY_MS, deadline - Date.now())));
+  }
+  throw new SyncError("timeout", `Request exceeded its timeout of ${REQUEST_TIMEOUT_MS} ms: ${cause}`);
+}
+
+function parseReply<Reply>(text: string, { path, replySchema }: Call<Reply>): Reply {
+  let body: unknown;
+  try {
+    body = JSON.parse(text);
+  } catch {
+    throw new SyncError("invalidReply", `The reply to POST ${path} is not JSON`);
+  }
+  const result = replySchema.safeParse(body);
+  if (result.success) return result.data;
+  throw new SyncError("invalidReply", `In the reply to POST ${path}, ${describeInvalidField(result.error)}`);
+}
+
+async function postJson<Reply>(network: Network, address: DesktopAddress, call: Call<Reply>): Promise<Reply> {
+  const response = await fetchWithRetries(network, `http://${formatDesktopAddress(address)}${call.path}`, {
+    method: "POST",
+    headers: { "Content-Type": "application/json", ...call.headers },
+    body: JSON.stringify(call.body),
+  });
+  if (response.ok) return parseReply(response.text, call);
+  const failure = response.status === HTTP_UNAUTHORIZED ? call.unauthorizedFailure : "refused";
+  throw new SyncError(failure, `POST ${call.path} returned status ${response.status}`);
+}
+
+export async function requestToken(network: Network, address: DesktopAddress, code: string): Promise<string> {
+  const { token } = await postJson(network, address, {
+    path: "/pair",
+    body: { code },
+    replySchema: pairReplySchema,
+    unauthorizedFailure: "codeRejected",
+  });
+  return token;
+}
+
+export function requestSync(
+  network: Network,
+  address: DesktopAddress,
+  token: string,
+  request: SyncRequest,
+): Promise<SyncReply> {
+  return postJson(network, address, {
+    path: "/sync",
+    body: request,
+    headers: { Authorization: `Bearer ${token}` },
+    replySchema: syncReplySchema,
+    unauthorizedFailure: "tokenRejected",
+  });
+}

@@ -1,0 +1,18 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import type { ReplacedVersion } from "@/domain/sync/syncState";
+import type { RootState } from "@/store/storeTypes";
+
+/** Oldest first, so that applying them in order leaves the latest edit in effect. */
+export const selectReplacedVersions = createSelector(
+  [(state: RootState) => state.replacedVersions],
+  (versions): ReplacedVersion[] =>
+    [...versions.values()].sort(
+      (first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt),
+    ),
+);
+
+export function selectIsRecordDeleted(state: RootState, { change }: ReplacedVersion): boolean {
+  const collection = change.kind === "planting" ? state.plantings : state.seedSources;
+  return collection.get(change.record.id)?.deleted === true;
+}
