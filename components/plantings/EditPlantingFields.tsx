@@ -8,6 +8,7 @@ import { FormTextField } from "@/components/common/FormTextField";
 import { Stepper } from "@/components/common/Stepper";
 import { useValidationMessage } from "@/components/common/useValidationMessage";
 import { useFormatters } from "@/components/hooks/useFormatters";
+import { SeedLotField } from "@/components/seedSources/SeedLotField";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { EditPlantingValues, PlantingEdit } from "@/domain/plantings/editPlantingForm";
 import { countCutOrLostTrays } from "@/domain/plantings/outcomes";
@@ -25,6 +26,7 @@ export function EditPlantingFields({ control, planting, today }: EditPlantingFie
   const translateError = useValidationMessage();
   const plantDate = useController({ control, name: "plantDate" });
   const trayCount = useController({ control, name: "trayCount" });
+  const seedLot = useController({ control, name: "seedLot" });
   return (
     <>
       <DateField
@@ -52,6 +54,13 @@ export function EditPlantingFields({ control, planting, today }: EditPlantingFie
           keyboardType="decimal-pad"
         />
       </FieldRow>
+      <SeedLotField
+        varietyId={planting.varietyId}
+        value={seedLot.field.value ?? undefined}
+        onChange={(lot) => {
+          seedLot.field.onChange(lot ?? null);
+        }}
+      />
       <FormTextField
         control={control}
         name="trayLabel"

@@ -9,6 +9,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { Screen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
 import { TabHeader } from "@/components/common/TabHeader";
+import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { useAppearance } from "@/components/theme/useAppearance";
@@ -27,9 +28,10 @@ function renderRow({ item }: { item: Planting }): ReactElement {
 }
 
 export default function TraysScreen(): ReactElement {
-  const { t } = useTranslation(["plantings", "steps"]);
+  const { t } = useTranslation("plantings");
   const navigation = useAppNavigation();
   const { isLargeText } = useAppearance();
+  const { formatNumber } = useFormatters();
   const listRef = useRef<FlashListRef<Planting>>(null);
   const [group, setGroup] = useState<TrayGroup>("growing");
   const [searchText, setSearchText] = useState("");
@@ -46,8 +48,8 @@ export default function TraysScreen(): ReactElement {
   }
 
   const summary = t("trays.summary", {
-    trays: t("steps:trayCount", { count: trayCount }),
-    plantings: t("steps:plantingCount", { count: plantingCount }),
+    trays: t("trays.trayCount", { count: trayCount, number: formatNumber(trayCount) }),
+    plantings: t("trays.plantingCount", { count: plantingCount, number: formatNumber(plantingCount) }),
   });
   const filters = (
     <View className="gap-1.5 px-5 pb-2 pt-1">
