@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Divider } from "@/components/common/Divider";
 import { FormTextField } from "@/components/common/FormTextField";
 import { Header } from "@/components/common/Header";
 import { Screen } from "@/components/common/Screen";
@@ -17,11 +15,9 @@ import { useServices } from "@/components/hooks/useServices";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { LearnedTimingsBanner } from "@/components/learnedTimings/LearnedTimingsBanner";
 import type { ScreenProps } from "@/components/navigation/routes";
-import { AdjustSection } from "@/components/newPlanting/AdjustSection";
 import { DateFields } from "@/components/newPlanting/DateFields";
 import { PresoakField } from "@/components/newPlanting/PresoakField";
-import { RepeatSection } from "@/components/newPlanting/RepeatSection";
-import { SchedulePreview } from "@/components/newPlanting/SchedulePreview";
+import { ScheduleSection } from "@/components/newPlanting/ScheduleSection";
 import { useNewPlantingForm } from "@/components/newPlanting/useNewPlantingForm";
 import { useSaveNewPlantings } from "@/components/newPlanting/useSaveNewPlantings";
 import { CapacityWarning } from "@/components/rack/CapacityWarning";
@@ -87,15 +83,11 @@ export default function NewPlantingScreen({ route }: ScreenProps<"NewPlanting">)
         placeholder={t("trayLabelPlaceholder")}
       />
       {variety && plantings ? (
-        <>
-          <SchedulePreview planting={plantings[0]} />
-          <View>
-            <AdjustSection form={form} handbookRecipe={getRecipe(variety, undefined, trayAreaRatio)} />
-            <Divider />
-            <RepeatSection form={form} plantings={plantings} />
-            <Divider />
-          </View>
-        </>
+        <ScheduleSection
+          form={form}
+          plantings={plantings}
+          handbookRecipe={getRecipe(variety, undefined, trayAreaRatio)}
+        />
       ) : (
         <Banner tone="neutral" icon="calendar-clock" message={t("preview.empty")} />
       )}

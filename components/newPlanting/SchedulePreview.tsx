@@ -48,7 +48,13 @@ function PreviewRow({ step: { action, date, endDate, done } }: { step: PreviewSt
   );
 }
 
-export function SchedulePreview({ planting }: { planting: Planting }): ReactElement {
+interface SchedulePreviewProps {
+  planting: Planting;
+  /** Whether the days or the seed amount differ from the handbook's. */
+  isAdjusted: boolean;
+}
+
+export function SchedulePreview({ planting, isAdjusted }: SchedulePreviewProps): ReactElement {
   const { t } = useTranslation("newPlanting");
   const { formatWeight } = useFormatters();
   const traySize = useTraySizeName();
@@ -65,6 +71,7 @@ export function SchedulePreview({ planting }: { planting: Planting }): ReactElem
           label={t("preview.seed", { weight: formatWeight(getTotalSeedGrams(planting)) })}
         />
       </View>
+      {isAdjusted && <Tag tone="accent" icon="tune-variant" label={t("preview.adjusted")} />}
       <StageBar timings={planting.varietySnapshot} hasLegend={false} />
       <View role="list" aria-label={title} className="gap-2">
         {listPreviewSteps(planting).map((step) => (

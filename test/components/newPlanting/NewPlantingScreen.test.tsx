@@ -117,6 +117,7 @@ test("shows adjusted values in the next form, and resets them", async () => {
   await press("Save planting");
 
   await navigate("NewPlanting", { varietyId: "radish" });
+  expect(screen.getByText("With your adjustments")).toBeOnTheScreen();
   await press(/Your own: 4 days stacked, 30 g of seed a tray/);
   await press("Reset to handbook");
 
@@ -151,6 +152,41 @@ test("applies learned timings only after a tap", async () => {
 
   expect(screen.getByLabelText("Harvest, Sep 12 – Sep 16")).toBeOnTheScreen();
   expect(screen.queryByText(/^Your last/)).toBeNull();
+});
+
+test("takes the variety's seed lot, and drops it with the variety", async () => {
+  const seedSources = [
+    {
+      id: "source-1",
+      varietyId: "radish",
+      supplierName: "Seed shop",
+      url: "",
+      isAffiliate: false,
+      purchases: [{ id: "purchase-1", date: "2026-08-01", grams: 500, lotNumber: "R-17" }],
+      corrections: [],
+      updatedAt: "2026-08-01T00:00:00.000Z",
+      deleted: false,
+    },
+  ];
+  const { press, getPlantings } = await openForm({ varietyId: "radish" }, { records: { seedSources } });
+  expect(screen.getByRole("button", { name: /^Seed lot, .*R-17/ })).toBeOnTheScreen();
+
+  await press("Variety, Radish");
+  await press(/^Alfalfa/);
+  await press("Save planting");
+
+  expect(getPlantings().map(({ varietyId, seedLot }) => [varietyId, seedLot])).toEqual([
+    ["alfalfa", undefined],
+  ]);
+});
+
+test("warns when the trays exceed the rack's capacity", async () => {
+  const { press } = await openForm({ varietyId: "radish" }, { settings: { rackSlotCount: 1 } });
+  expect(screen.queryByText(/Over rack capacity on Sun, Sep 6/)).toBeNull();
+
+  await press("Increase Trays");
+
+  expect(screen.getByText(/Over rack capacity on Sun, Sep 6/)).toBeOnTheScreen();
 });
 
 test("asks before leaving an edited form", async () => {
