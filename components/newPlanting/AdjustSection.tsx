@@ -37,12 +37,14 @@ export function AdjustSection({ form, handbookRecipe }: AdjustSectionProps): Rea
     differences.push(t("adjust.summary.seed", { weight: formatWeight(seedGramsPerTray) }));
   }
   const isAdjusted = differences.length > 0;
+  // The summary is hidden while expanded: its changing height would move the steppers between taps.
+  const hasSummary = isAdjusted && !isExpanded;
 
   return (
     <Disclosure
       title={t("adjust.title")}
       subtitle={
-        isAdjusted ? t("adjust.ownValues", { values: differences.join(", ") }) : t("adjust.handbookValues")
+        hasSummary ? t("adjust.ownValues", { values: differences.join(", ") }) : t("adjust.handbookValues")
       }
       icon="tune-variant"
       tone={isAdjusted ? "accent" : "neutral"}

@@ -80,7 +80,7 @@ export default function NewPlantingScreen({ route }: ScreenProps<"NewPlanting">)
         control={control}
         name="trayLabel"
         label={t("trayLabel")}
-        placeholder={t("trayLabelPlaceholder")}
+        placeholder={t("common:optional")}
       />
       {variety && plantings ? (
         <ScheduleSection

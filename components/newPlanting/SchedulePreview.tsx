@@ -58,11 +58,12 @@ export function SchedulePreview({ planting, isAdjusted }: SchedulePreviewProps):
   const { t } = useTranslation("newPlanting");
   const { formatWeight } = useFormatters();
   const traySize = useTraySizeName();
-  const title = t(planting.seriesId === undefined ? "preview.title" : "preview.firstTitle");
+  const singleTitle = t(isAdjusted ? "preview.adjustedTitle" : "preview.title");
+  const title = planting.seriesId === undefined ? singleTitle : t("preview.firstTitle");
   return (
     <Card className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <AppText weight="semibold" isHeading className="shrink">
+        <AppText weight="semibold" color={isAdjusted ? "accent" : "text"} isHeading className="shrink">
           {title}
         </AppText>
         <Tag
@@ -71,7 +72,6 @@ export function SchedulePreview({ planting, isAdjusted }: SchedulePreviewProps):
           label={t("preview.seed", { weight: formatWeight(getTotalSeedGrams(planting)) })}
         />
       </View>
-      {isAdjusted && <Tag tone="accent" icon="tune-variant" label={t("preview.adjusted")} />}
       <StageBar timings={planting.varietySnapshot} hasLegend={false} />
       <View role="list" aria-label={title} className="gap-2">
         {listPreviewSteps(planting).map((step) => (

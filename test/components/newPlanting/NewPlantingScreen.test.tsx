@@ -117,7 +117,7 @@ test("shows adjusted values in the next form, and resets them", async () => {
   await press("Save planting");
 
   await navigate("NewPlanting", { varietyId: "radish" });
-  expect(screen.getByText("With your adjustments")).toBeOnTheScreen();
+  expect(screen.getByText("Your adjusted schedule")).toBeOnTheScreen();
   await press(/Your own: 4 days stacked, 30 g of seed a tray/);
   await press("Reset to handbook");
 
