@@ -14,8 +14,8 @@ export function SummaryCard(): ReactElement {
   const { t } = useTranslation("calendar");
   const { isLargeText } = useAppearance();
   const summary = useAppSelector(selectTodaySummary);
-  const { openJobCount, overdueJobCount, growingTrayCount, readyTrayCount, featuredTray } = summary;
-  const illustration = useAppSelector((state) => selectIllustration(state, featuredTray?.varietyId ?? ""));
+  const { openJobCount, overdueJobCount, growingTrayCount, readyTrayCount, featuredVarietyId } = summary;
+  const illustration = useAppSelector((state) => selectIllustration(state, featuredVarietyId ?? ""));
 
   function getTitle(): string {
     if (openJobCount > 0) return t("summary.jobsLeft", { count: openJobCount });
@@ -44,7 +44,7 @@ export function SummaryCard(): ReactElement {
       </View>
       {!isLargeText && (
         <View className="-my-3 -mr-2.5 w-[30%] max-w-[128px]">
-          <TrayIllustration illustration={illustration} stage={featuredTray?.stage ?? "planned"} />
+          <TrayIllustration illustration={illustration} stage="harvest" />
         </View>
       )}
     </HeroCard>

@@ -4,10 +4,9 @@ import { useFormatters } from "@/components/hooks/useFormatters";
 import { useServices } from "@/components/hooks/useServices";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { toLocalInstant } from "@/domain/dates/localDate";
+import { PRESOAK_REMINDER_TIME } from "@/domain/notifications/jobNotifications";
 import { isJobOverdue, type Job } from "@/domain/workSheet/jobs";
 import { selectToday } from "@/store/clock/todaySlice";
-
-const PRESOAK_REMINDER_TIME = "18:00";
 
 /** Returns the warning for an overdue job or for today's open presoak. */
 export function useDueWarning(job: Job | undefined): string | undefined {

@@ -2,8 +2,7 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import { countRemainingTrays } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
-import type { Stage } from "@/domain/plantings/stage";
-import { getGrowthProgress, getStage, getStatus, type PlantingStatus } from "@/domain/plantings/status";
+import { getGrowthProgress, getStatus, type PlantingStatus } from "@/domain/plantings/status";
 import { listOverdueJobs } from "@/domain/workSheet/jobs";
 import type { WorkIndex } from "@/domain/workSheet/workIndex";
 
@@ -15,8 +14,8 @@ export interface TodaySummary {
   plannedTrayCount: number;
   growingTrayCount: number;
   readyTrayCount: number;
-  /** The open planting that is nearest to its harvest. */
-  featuredTray: { varietyId: string; stage: Stage } | null;
+  /** The variety of the open planting that is nearest to its harvest. */
+  featuredVarietyId: string | undefined;
 }
 
 function findMostGrownPlanting(plantings: readonly Planting[], today: LocalDate): Planting | undefined {
@@ -31,7 +30,6 @@ export function summarizeToday({ openPlantings, getEntries }: WorkIndex, today: 
     );
   const { jobs } = getEntries(today);
   const doneJobCount = jobs.filter((job) => job.event.done).length;
-  const featured = findMostGrownPlanting(openPlantings, today);
   return {
     openJobCount: jobs.length - doneJobCount,
     doneJobCount,
@@ -39,6 +37,6 @@ export function summarizeToday({ openPlantings, getEntries }: WorkIndex, today: 
     plannedTrayCount: countTrays("planned", "presoaking"),
     growingTrayCount: countTrays("growing"),
     readyTrayCount: countTrays("harvestReady"),
-    featuredTray: featured ? { varietyId: featured.varietyId, stage: getStage(featured, today) } : null,
+    featuredVarietyId: findMostGrownPlanting(openPlantings, today)?.varietyId,
   };
 }

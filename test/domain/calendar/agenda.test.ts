@@ -106,6 +106,6 @@ test("the summary counts today's jobs and the trays of each status", () => {
     plannedTrayCount: 2,
     growingTrayCount: 3,
     readyTrayCount: 4,
-    featuredTray: { varietyId: "radish", stage: "harvest" },
+    featuredVarietyId: "radish",
   });
 });
