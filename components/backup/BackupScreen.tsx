@@ -1,7 +1,62 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
 
-import { Screen } from "@/components/common/Screen";
+import { BackupMenu } from "@/components/backup/BackupMenu";
+import { RestorePreviewView } from "@/components/backup/RestorePreviewView";
+import { RestoreResult } from "@/components/backup/RestoreResult";
+import { useToast } from "@/components/common/useToast";
+import { useServices } from "@/components/hooks/useServices";
+import { useAppDispatch } from "@/components/hooks/useStore";
+import type { Backup } from "@/domain/backup/backupFile";
+import {
+  previewRestore,
+  restoreBackup,
+  type RestoreChoices,
+  type RestorePreview,
+  type RestoreReceipt,
+  undoRestore,
+} from "@/store/backup/restoreThunks";
+import { offerNotificationsAfterSave } from "@/store/notifications/permissionThunks";
+
+type Step =
+  | { name: "menu" }
+  | { name: "preview"; preview: RestorePreview }
+  | { name: "result"; receipt: RestoreReceipt };
 
 export default function BackupScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation("backup");
+  const dispatch = useAppDispatch();
+  const { haptics } = useServices();
+  const { showToast } = useToast();
+  const [step, setStep] = useState<Step>({ name: "menu" });
+
+  function confirmRestore(backup: Backup, choices: RestoreChoices): void {
+    setStep({ name: "result", receipt: dispatch(restoreBackup(backup, choices)) });
+    haptics.playSuccess();
+    void dispatch(offerNotificationsAfterSave());
+  }
+
+  function reverseRestore(receipt: RestoreReceipt): void {
+    dispatch(undoRestore(receipt));
+    showToast({ message: t("done.undone") });
+    setStep({ name: "menu" });
+  }
+
+  switch (step.name) {
+    case "menu":
+      return (
+        <BackupMenu
+          onBackupRead={(backup) => setStep({ name: "preview", preview: dispatch(previewRestore(backup)) })}
+        />
+      );
+    case "preview":
+      return (
+        <RestorePreviewView
+          preview={step.preview}
+          onConfirm={(choices) => confirmRestore(step.preview.backup, choices)}
+        />
+      );
+    case "result":
+      return <RestoreResult receipt={step.receipt} onUndo={() => reverseRestore(step.receipt)} />;
+  }
 }

@@ -41,3 +41,18 @@ export type RecordLists<Names extends CollectionName = CollectionName> = {
 };
 
 export type UserRecordLists = RecordLists<UserCollectionName>;
+
+export type UserRecord = RecordTypes[UserCollectionName];
+
+/** The records of each collection by id, tombstones included. */
+export type UserCollections = { [Name in UserCollectionName]: ReadonlyMap<string, RecordTypes[Name]> };
+
+/** `getRecord` must return a record of the collection that its entry names. */
+export function groupByCollection<Entry extends { collectionName: UserCollectionName }>(
+  entries: readonly Entry[],
+  getRecord: (entry: Entry) => UserRecord,
+): UserRecordLists {
+  const lists: Partial<Record<UserCollectionName, UserRecord[]>> = {};
+  for (const entry of entries) (lists[entry.collectionName] ??= []).push(getRecord(entry));
+  return lists as UserRecordLists;
+}

@@ -8,9 +8,12 @@ import type { SyncState } from "@/domain/sync/syncState";
 export interface DataChange {
   /** Records to add or replace, exactly as given. */
   put?: RecordLists;
+  /** Applied before `put`. */
   removeIds?: Partial<Record<CollectionName, readonly string[]>>;
   settings?: Partial<Settings>;
   sync?: Partial<SyncState>;
+  /** Entries to merge into the error log. */
+  errorLog?: ErrorLogEntry[];
 }
 
 /**

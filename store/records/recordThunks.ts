@@ -1,7 +1,9 @@
 import {
+  groupByCollection,
   type RecordTypes,
   USER_COLLECTION_NAMES,
   type UserCollectionName,
+  type UserRecord,
   type UserRecordLists,
 } from "@/domain/records/collections";
 import { getNextUpdatedAt } from "@/domain/records/record";
@@ -9,23 +11,12 @@ import { getSyncKey } from "@/domain/sync/syncState";
 import { dataChanged } from "@/store/records/recordActions";
 import type { AppThunk, RootState } from "@/store/storeTypes";
 
-type UserRecord = RecordTypes[UserCollectionName];
-
-/** What `undoChange` needs to reverse one `saveRecords` call. */
+/** Each written record with the version that it replaced: what is needed to reverse one change. */
 export type ChangeReceipt = readonly {
   collectionName: UserCollectionName;
   previous: UserRecord | undefined;
   saved: UserRecord;
 }[];
-
-function groupByCollection(
-  entries: readonly Pick<ChangeReceipt[number], "collectionName" | "saved">[],
-): UserRecordLists {
-  const lists: Partial<Record<UserCollectionName, UserRecord[]>> = {};
-  for (const { collectionName, saved } of entries) (lists[collectionName] ??= []).push(saved);
-  // Each entry's record came from the collection that the entry names.
-  return lists as UserRecordLists;
-}
 
 function listUnsentChanges(state: RootState, lists: UserRecordLists): RecordTypes["unsentChanges"][] {
   // Pairing sends every record, so an unpaired phone needs no marks.
@@ -50,10 +41,17 @@ export function saveRecords(lists: UserRecordLists): AppThunk<ChangeReceipt> {
         return { collectionName, previous, saved: { ...record, updatedAt } };
       }),
     );
-    const savedLists = groupByCollection(receipt);
+    const savedLists = groupByCollection(receipt, (entry) => entry.saved);
     dispatch(dataChanged({ put: { ...savedLists, unsentChanges: listUnsentChanges(state, savedLists) } }));
     return receipt;
   };
+}
+
+/** Returns the entries of `receipt` whose record has not changed again since. */
+export function selectUnchangedEntries(state: RootState, receipt: ChangeReceipt): ChangeReceipt {
+  return receipt.filter(
+    ({ collectionName, saved }) => state[collectionName].get(saved.id)?.updatedAt === saved.updatedAt,
+  );
 }
 
 /**
@@ -62,15 +60,11 @@ export function saveRecords(lists: UserRecordLists): AppThunk<ChangeReceipt> {
  */
 export function undoChange(receipt: ChangeReceipt): AppThunk {
   return (dispatch, getState) => {
-    const state = getState();
-    const reversals = receipt
-      .filter(
-        ({ collectionName, saved }) => state[collectionName].get(saved.id)?.updatedAt === saved.updatedAt,
-      )
-      .map(({ collectionName, previous, saved }) => ({
-        collectionName,
-        saved: previous ?? { ...saved, deleted: true },
-      }));
-    dispatch(saveRecords(groupByCollection(reversals)));
+    const entries = selectUnchangedEntries(getState(), receipt);
+    dispatch(
+      saveRecords(
+        groupByCollection(entries, ({ previous, saved }) => previous ?? { ...saved, deleted: true }),
+      ),
+    );
   };
 }

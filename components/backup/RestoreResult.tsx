@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/common/Button";
+import { EmptyState } from "@/components/common/EmptyState";
+import { Header } from "@/components/common/Header";
+import { Screen } from "@/components/common/Screen";
+import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
+import { useAppNavigation } from "@/components/navigation/routes";
+import type { RestoreReceipt } from "@/store/backup/restoreThunks";
+
+export function RestoreResult({
+  receipt,
+  onUndo,
+}: {
+  receipt: RestoreReceipt;
+  onUndo: () => void;
+}): ReactElement {
+  const { t } = useTranslation("backup");
+  const navigation = useAppNavigation();
+  const restoredCount = receipt.writes.filter((entry) => entry.outcome !== "tombstone").length;
+  return (
+    <Screen
+      header={<Header title={t("preview.title")} />}
+      footer={<Button label={t("done.close")} onPress={() => navigation.goBack()} />}
+    >
+      <View className="grow justify-center">
+        <EmptyState
+          illustration={<SpotIllustration name="done" />}
+          title={t("done.title")}
+          message={t("done.message", { count: restoredCount })}
+          action={{ label: t("done.undo"), icon: "undo", variant: "text", onPress: onUndo }}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,188 @@
+import * as fc from "fast-check";
+
+import { createFakeServices } from "@/dev/fakes/createFakeServices";
+import { createFarmRecords } from "@/dev/scenarios/farmScenario";
+import { USER_COLLECTION_NAMES } from "@/domain/records/collections";
+import { readBackup, shareBackup } from "@/store/backup/backupThunks";
+import { previewRestore, restoreBackup, undoRestore } from "@/store/backup/restoreThunks";
+import { flushStorage } from "@/store/persistence/flushStorage";
+import { dataChanged } from "@/store/records/recordActions";
+import { plantingArbitrary } from "@/test/support/arbitraries";
+import { buildCustomVariety, buildPlanting } from "@/test/support/builders";
+import { createTestStore } from "@/test/support/createTestStore";
+
+const EARLIER = "2026-08-01T00:00:00.000Z";
+const LATER = "2026-08-20T00:00:00.000Z";
+
+async function exportText({ store, services }) {
+  await store.dispatch(shareBackup());
+  return services.files.sharedFiles[0].text;
+}
+
+function readText(text, byteCount = text.length) {
+  return readBackup(
+    { name: "backup.json", byteCount, readBytes: async () => Buffer.from(text) },
+    () => undefined,
+  );
+}
+
+const createBackup = async (options) => readText(await exportText(await createTestStore(options)));
+const restore = (store, backup, keys = []) =>
+  store.dispatch(restoreBackup(backup, { broughtBackKeys: new Set(keys), restoresSettings: true }));
+const getData = (store) => ["settings", ...USER_COLLECTION_NAMES].map((name) => store.getState()[name]);
+const getPlanting = (store) => store.getState().plantings.get("planting-1");
+
+async function preparePlantingRestore(backupFields, localFields) {
+  const backup = await createBackup({ records: { plantings: [buildPlanting(backupFields)] } });
+  const { store } = await createTestStore({ records: { plantings: [buildPlanting(localFields)] } });
+  return { backup, store };
+}
+
+test("a backup restored into an empty app gives the same data", async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(plantingArbitrary), fc.nat(), async (plantings, seed) => {
+      const farm = createFarmRecords(20, "2026-09-01", seed);
+      const source = await createTestStore({
+        records: {
+          ...farm,
+          plantings: [...farm.plantings, ...plantings],
+          customVarieties: [buildCustomVariety(), buildCustomVariety({ id: "custom-2", deleted: true })],
+          varietyPreferences: [{ id: "pea", seedGramsPer1020: 300, updatedAt: EARLIER, deleted: false }],
+        },
+        settings: { theme: "green", rackSlotCount: 24 },
+      });
+      const { store } = await createTestStore();
+      restore(store, await readText(await exportText(source)));
+      expect(getData(store)).toEqual(getData(source.store));
+    }),
+    { numRuns: 15 },
+  );
+});
+
+test("a backup holds no sync state", async () => {
+  const source = await createTestStore();
+  source.services.syncTokenStore.token = "secret-token";
+  source.store.dispatch(dataChanged({ sync: { desktop: { host: "farm-desk.local", port: 4815 } } }));
+  expect(await exportText(source)).not.toMatch(/secret-token|farm-desk/);
+});
+
+test.each([
+  ["an older backup keeps the phone's version", EARLIER, LATER, 2],
+  ["a newer backup replaces the phone's version", LATER, EARLIER, 1],
+])("%s", async (_name, backupUpdatedAt, localUpdatedAt, expectedTrayCount) => {
+  const { backup, store } = await preparePlantingRestore(
+    { updatedAt: backupUpdatedAt },
+    { updatedAt: localUpdatedAt, trayCount: 2 },
+  );
+  restore(store, backup);
+  expect(getPlanting(store).trayCount).toBe(expectedTrayCount);
+});
+
+describe("a planting that was deleted since the backup", () => {
+  const prepare = () => preparePlantingRestore({ updatedAt: EARLIER }, { updatedAt: LATER, deleted: true });
+
+  test("is listed in the preview", async () => {
+    const { backup, store } = await prepare();
+    expect(store.dispatch(previewRestore(backup)).entries).toMatchObject([{ outcome: "deletedSince" }]);
+  });
+
+  test("stays deleted by default", async () => {
+    const { backup, store } = await prepare();
+    restore(store, backup);
+    expect(getPlanting(store).deleted).toBe(true);
+  });
+
+  test("is newer than its tombstone once it is brought back", async () => {
+    const { backup, store } = await prepare();
+    restore(store, backup, ["plantings:planting-1"]);
+    expect([getPlanting(store).deleted, getPlanting(store).updatedAt > LATER]).toEqual([false, true]);
+  });
+
+  test("is deleted again by undo", async () => {
+    const { backup, store } = await prepare();
+    store.dispatch(undoRestore(restore(store, backup, ["plantings:planting-1"])));
+    expect(getPlanting(store).deleted).toBe(true);
+  });
+});
+
+test("restoring resets since", async () => {
+  const { store } = await createTestStore();
+  store.dispatch(dataChanged({ sync: { since: LATER } }));
+  restore(store, await createBackup());
+  expect(store.getState().sync.since).toBeNull();
+});
+
+test("a restored variety is renamed when another has its name", async () => {
+  const backup = await createBackup({
+    records: { customVarieties: [buildCustomVariety({ id: "other", name: "GARDEN MIX" })] },
+  });
+  const { store } = await createTestStore({ records: { customVarieties: [buildCustomVariety()] } });
+  restore(store, backup);
+  expect(store.getState().customVarieties.get("other").name).toBe("GARDEN MIX (copy)");
+});
+
+describe("restoring a newer and an unknown planting", () => {
+  const BACKUP_OPTIONS = {
+    records: {
+      plantings: [buildPlanting({ updatedAt: LATER, trayCount: 5 }), buildPlanting({ id: "planting-2" })],
+    },
+    settings: { theme: "dark" },
+  };
+  const LOCAL_OPTIONS = { records: { plantings: [buildPlanting({ updatedAt: EARLIER })] } };
+
+  test("undo returns exactly the previous data, without tombstones", async () => {
+    const { store } = await createTestStore(LOCAL_OPTIONS);
+    const initialData = getData(store);
+    store.dispatch(undoRestore(restore(store, await createBackup(BACKUP_OPTIONS))));
+    expect(getData(store)).toEqual(initialData);
+  });
+
+  test("an interruption at any write leaves the old data or the new", async () => {
+    const backup = await createBackup(BACKUP_OPTIONS);
+    let isStored = false;
+    for (let keyCount = 0; !isStored; keyCount += 1) {
+      const { store, services } = await createTestStore(LOCAL_OPTIONS);
+      const initialData = getData(store);
+      services.storage.interruptAfter(keyCount);
+      restore(store, backup);
+      isStored = await store.dispatch(flushStorage());
+
+      const reopenedServices = createFakeServices();
+      reopenedServices.storage.entries = new Map(services.storage.entries);
+      const reopened = await createTestStore({ services: reopenedServices });
+      expect([initialData, getData(store)]).toContainEqual(getData(reopened.store));
+    }
+  });
+});
+
+describe("reading a file", () => {
+  let text;
+  beforeAll(async () => {
+    text = await exportText(await createTestStore({ records: { plantings: [buildPlanting()] } }));
+  });
+
+  test.each([
+    ["a spreadsheet", () => "Crop,Trays\nPea,2", "notBackup"],
+    ["other JSON", () => '{"plantings":[]}', "notBackup"],
+    ["an empty file", () => "", "notBackup"],
+    ["a truncated backup", () => text.slice(0, -40), "damaged"],
+    ["a newer version", () => text.replace('"formatVersion":1', '"formatVersion":2'), "newerVersion"],
+  ])("refuses %s", async (_name, getText, refusal) => {
+    await expect(readText(getText())).rejects.toMatchObject({ refusal });
+  });
+
+  test("refuses more than 50 MB", async () => {
+    await expect(readText(text, 50_000_001)).rejects.toMatchObject({ refusal: "tooLarge" });
+  });
+
+  test("names an invalid field", async () => {
+    await expect(readText(text.replace('"trayCount":1', '"trayCount":0'))).rejects.toMatchObject({
+      location: "plantings[0].trayCount",
+    });
+  });
+
+  test("accepts a byte-order mark and Windows line ends", async () => {
+    const savedByEditor = `\ufeff${JSON.stringify(JSON.parse(text), null, 2).replaceAll("\n", "\r\n")}`;
+    expect(await readText(savedByEditor)).toEqual(await readText(text));
+  });
+});
