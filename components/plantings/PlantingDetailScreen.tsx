@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { Header } from "@/components/common/Header";
 import { Screen } from "@/components/common/Screen";
@@ -18,6 +19,7 @@ import { useEventToggle } from "@/components/plantings/useEventToggle";
 import { useOutcomeSheet } from "@/components/plantings/useOutcomeSheet";
 import { usePlantingActions } from "@/components/plantings/usePlantingActions";
 import { VarietyAdvice } from "@/components/plantings/VarietyAdvice";
+import { useAppearance } from "@/components/theme/useAppearance";
 import { getMainAction } from "@/domain/plantings/overview";
 import type { Planting } from "@/domain/plantings/planting";
 import { canStartPresoak } from "@/domain/plantings/presoak";
@@ -27,6 +29,7 @@ import { selectVarietyById } from "@/store/varieties/varietySelectors";
 
 function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
   const { t } = useTranslation("plantings");
+  const { isLargeText } = useAppearance();
   const today = useAppSelector(selectToday);
   const hasVariety = useAppSelector((state) => selectVarietyById(state, planting.varietyId) !== undefined);
   const { toggleEvent, overlays } = useEventToggle();
@@ -58,7 +61,7 @@ function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
     <Screen
       header={
         <Header
-          title={planting.varietySnapshot.name}
+          title={isLargeText ? undefined : planting.varietySnapshot.name}
           action={
             <PlantingMenu planting={planting} today={today} actions={actions} hasVariety={hasVariety} />
           }
@@ -66,6 +69,12 @@ function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
       }
       footer={renderMainButton()}
     >
+      {/* With large text, a long name in the pinned header would take a third of the screen. */}
+      {isLargeText && (
+        <AppText variant="title" isHeading>
+          {planting.varietySnapshot.name}
+        </AppText>
+      )}
       <PlantingHero planting={planting} today={today} />
       <PresoakBanner planting={planting} today={today} />
       <PlantingStats planting={planting} />
