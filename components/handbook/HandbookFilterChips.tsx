@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/common/Chip";
 import { ChipRow } from "@/components/common/ChipRow";
+import { Disclosure } from "@/components/common/Disclosure";
 import { STAGE_APPEARANCE } from "@/components/steps/stepAppearance";
-import type { HandbookFilters } from "@/domain/varieties/handbookFilter";
+import { useAppearance } from "@/components/theme/useAppearance";
+import { type HandbookFilters, type HandbookSort, hasActiveFilter } from "@/domain/varieties/handbookFilter";
 import { DIFFICULTIES } from "@/domain/varieties/variety";
 
 const PRESOAK_CHIPS = [
@@ -15,13 +17,19 @@ const PRESOAK_CHIPS = [
 interface HandbookFilterChipsProps {
   filters: HandbookFilters;
   onChange: (filters: HandbookFilters) => void;
-  /** Drawn after the filters. */
-  sortChip: ReactElement;
+  sort: HandbookSort;
+  onSortChange: (sort: HandbookSort) => void;
 }
 
-export function HandbookFilterChips({ filters, onChange, sortChip }: HandbookFilterChipsProps): ReactElement {
+export function HandbookFilterChips({
+  filters,
+  onChange,
+  sort,
+  onSortChange,
+}: HandbookFilterChipsProps): ReactElement {
   const { t } = useTranslation("handbook");
-  return (
+  const { isLargeText } = useAppearance();
+  const chips = (
     <ChipRow label={t("filters.label")}>
       {DIFFICULTIES.map((difficulty) => {
         const isSelected = filters.difficulties.includes(difficulty);
@@ -58,7 +66,21 @@ export function HandbookFilterChips({ filters, onChange, sortChip }: HandbookFil
           />
         );
       })}
-      {sortChip}
+      <Chip
+        icon="swap-vertical"
+        label={t(`sort.${sort}`)}
+        accessibilityLabel={t(`sort.toggleLabel.${sort}`)}
+        onPress={() => {
+          onSortChange(sort === "name" ? "harvestDays" : "name");
+        }}
+      />
     </ChipRow>
+  );
+  if (!isLargeText) return chips;
+  // Large chips would push the first result off a small screen.
+  return (
+    <Disclosure title={t(hasActiveFilter(filters) ? "filters.activeLabel" : "filters.label")}>
+      {chips}
+    </Disclosure>
   );
 }

@@ -5,7 +5,6 @@ import { View } from "react-native";
 
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Chip } from "@/components/common/Chip";
 import { EmptyState } from "@/components/common/EmptyState";
 import { IconButton } from "@/components/common/IconButton";
 import { ListRow } from "@/components/common/ListRow";
@@ -19,6 +18,7 @@ import { useDebouncedValue } from "@/components/hooks/useDebouncedValue";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import { useAppNavigation } from "@/components/navigation/routes";
+import { useAppearance } from "@/components/theme/useAppearance";
 import {
   type HandbookSort,
   hasActiveFilter,
@@ -35,6 +35,7 @@ function renderVariety({ item }: { item: Variety }): ReactElement {
 export default function HandbookScreen(): ReactElement {
   const { t } = useTranslation("handbook");
   const navigation = useAppNavigation();
+  const { isLargeText } = useAppearance();
   const listRef = useRef<FlashListRef<Variety>>(null);
   const index = useAppSelector(selectVarietySearchIndex);
   const [searchText, setSearchText] = useState("");
@@ -58,26 +59,13 @@ export default function HandbookScreen(): ReactElement {
 
   const listHeader = (
     <View className="gap-1.5 pb-2.5">
-      <HandbookFilterChips
-        filters={filters}
-        onChange={setFilters}
-        sortChip={
-          <Chip
-            icon="swap-vertical"
-            label={t(`sort.${sort}`)}
-            accessibilityLabel={t(`sort.toggleLabel.${sort}`)}
-            onPress={() => {
-              setSort(sort === "name" ? "harvestDays" : "name");
-            }}
-          />
-        }
-      />
+      <HandbookFilterChips filters={filters} onChange={setFilters} sort={sort} onSortChange={setSort} />
       {!isNarrowed && (
         <Card padding="rows">
           <ListRow
             icon="book-open-page-variant"
             title={t("list.guideTitle")}
-            subtitle={t("list.guideSubtitle")}
+            subtitle={isLargeText ? undefined : t("list.guideSubtitle")}
             onPress={() => {
               navigation.navigate("Guide");
             }}
@@ -90,7 +78,7 @@ export default function HandbookScreen(): ReactElement {
   const noMatch = (
     <View className="pb-4">
       <EmptyState
-        illustration={<SpotIllustration name="search" />}
+        illustration={isLargeText ? undefined : <SpotIllustration name="search" />}
         title={query === "" ? t("noMatch.title") : t("noMatch.titleWithQuery", { query })}
         message={t(isFiltered ? "noMatch.filteredMessage" : "noMatch.message")}
         action={{

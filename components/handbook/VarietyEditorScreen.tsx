@@ -44,8 +44,8 @@ export default function VarietyEditorScreen({
     if (isNew && isFromHandbook) navigation.replace("VarietyDetail", { varietyId: variety.id });
     else navigation.goBack();
 
-    if (isNew) showToast({ message: t("editor.added", { name: variety.name }) });
-    else showUndoToast(t("editor.saved", { name: variety.name }), receipt);
+    if (isNew) showToast({ message: t("editor.added") });
+    else showUndoToast(t("editor.saved"), receipt);
   }
 
   return <VarietyForm draft={draft} varieties={varieties} isNew={isNew} onSave={saveVariety} />;

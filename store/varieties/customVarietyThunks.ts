@@ -1,4 +1,5 @@
-import { TIMING_FIELDS, type Variety } from "@/domain/varieties/variety";
+import { listChangedTimingFields } from "@/domain/newPlanting/preferenceChanges";
+import type { Variety } from "@/domain/varieties/variety";
 import type { VarietyPreference } from "@/domain/varieties/varietyPreference";
 import { findLiveRecord, listLiveRecords } from "@/store/records/collectionReducer";
 import { type ChangeReceipt, saveRecords } from "@/store/records/recordThunks";
@@ -11,7 +12,7 @@ function listClearedPreferences(state: RootState, variety: Variety): VarietyPref
   const previous = selectVarietyById(state, variety.id);
   const preference = selectVarietyPreference(state, variety.id);
   if (previous === undefined || preference === undefined) return [];
-  const haveTimingsChanged = TIMING_FIELDS.some((field) => previous[field] !== variety[field]);
+  const haveTimingsChanged = listChangedTimingFields(variety, previous).length > 0;
   const hasRateChanged = previous.seedingRateGPer1020 !== variety.seedingRateGPer1020;
   if (!haveTimingsChanged && !hasRateChanged) return [];
   return [

@@ -15,12 +15,11 @@ export function TipFields({ form: { control } }: VarietyFormSectionProps): React
   return (
     <>
       {fields.map((field, index) => (
-        <View key={field.id} className="flex-row items-start gap-1">
+        <View key={field.id} className="flex-row items-center gap-1">
           <FormTextField
             control={control}
             name={`tips.${index}.text`}
             label={t("editor.tip", { number: index + 1 })}
-            isLabelHidden
             multiline
             className="flex-1"
           />
