@@ -19,6 +19,8 @@ async function openScreen(name, params, options = {}) {
 describe("Handbook", () => {
   test("combines filters, and clears them from the no-match state", async () => {
     await openScreen("Tabs", { screen: "Handbook" }, { records });
+    // Jest reports a system font scale of 2, at which the filters start collapsed.
+    await pressControl(/Filter and sort/);
     await pressControl("My plants", "checkbox");
     expect(screen.getByRole("button", { name: /^Garden mix/ })).toBeOnTheScreen();
     await pressControl("Hard", "checkbox");
