@@ -5,7 +5,6 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { IconButton } from "@/components/common/IconButton";
-import { useAppearance } from "@/components/theme/useAppearance";
 
 interface HeaderProps {
   title?: string;
@@ -17,7 +16,6 @@ interface HeaderProps {
 
 export function Header({ title, action, onBack }: HeaderProps): ReactElement {
   const { t } = useTranslation("common");
-  const { isLargeText } = useAppearance();
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-2 px-5 py-2">
@@ -33,12 +31,7 @@ export function Header({ title, action, onBack }: HeaderProps): ReactElement {
       />
       <View className="flex-1">
         {title ? (
-          <AppText
-            variant={isLargeText ? "body" : "title"}
-            weight="semibold"
-            isHeading
-            className="text-center"
-          >
+          <AppText variant="title" weight="semibold" isHeading className="text-center">
             {title}
           </AppText>
         ) : null}
