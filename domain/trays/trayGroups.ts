@@ -45,5 +45,5 @@ export function sortFinishedPlantings(finishedPlantings: readonly Planting[]): P
   return [...plantingsByDate.keys()]
     .sort()
     .reverse()
-    .flatMap((date) => plantingsByDate.get(date)?.sort(compareIds) ?? []);
+    .flatMap((date) => plantingsByDate.get(date) ?? []);
 }

@@ -44,7 +44,12 @@ export function selectFirstMatchingGroup(state: RootState, query: string): TrayG
 }
 
 /** Counts the remaining trays of open plantings, and all trays of finished ones. */
-export const selectGroupTotals = createSelector([selectGroupPlantings], (plantings) => ({
-  plantingCount: plantings.length,
-  trayCount: sumBy(plantings, (planting) => countRemainingTrays(planting) || planting.trayCount),
-}));
+export const selectGroupTotals = createSelector(
+  [selectGroupPlantings, (_state: RootState, group: TrayGroup) => group],
+  (plantings, group) => ({
+    plantingCount: plantings.length,
+    trayCount: sumBy(plantings, (planting) =>
+      group === "finished" ? planting.trayCount : countRemainingTrays(planting),
+    ),
+  }),
+);
