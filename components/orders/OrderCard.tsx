@@ -19,7 +19,8 @@ function OrderStatusTag({ status, nextDeliveryDate }: OrderSummary): ReactElemen
   const { formatShortDate } = useFormatters();
   const today = useAppSelector(selectToday);
   if (status === "paused") return <Tag label={t("status.paused")} tone="light" icon="pause" />;
-  if (nextDeliveryDate === undefined) return <Tag label={t("status.ended")} icon="flag-checkered" />;
+  if (status === "ended") return <Tag label={t("status.ended")} icon="flag-checkered" />;
+  if (nextDeliveryDate === undefined) return <Tag label={t("coverage.skipped")} icon="debug-step-over" />;
   if (nextDeliveryDate === today) return <Tag label={t("status.today")} tone="accent" icon="truck-outline" />;
   return <Tag label={t("status.next", { date: formatShortDate(nextDeliveryDate) })} tone="presoak" />;
 }

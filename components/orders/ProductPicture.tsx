@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
-import { IconBadge } from "@/components/common/IconBadge";
+import { Icon } from "@/components/common/Icon";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { VarietyThumbnail } from "@/components/illustrations/VarietyThumbnail";
 import { useAppearance } from "@/components/theme/useAppearance";
@@ -17,6 +18,13 @@ export function ProductPicture({
   const { isLargeText } = useAppearance();
   const illustration = useAppSelector((state) => selectIllustration(state, varietyId ?? ""));
   if (isLargeText) return null;
-  if (varietyId === undefined) return <IconBadge icon="bowl-mix-outline" tone="blackout" size={size} />;
-  return <VarietyThumbnail illustration={illustration} size={size} />;
+  if (varietyId !== undefined) return <VarietyThumbnail illustration={illustration} size={size} />;
+  return (
+    <View
+      className="items-center justify-center bg-accent-muted"
+      style={{ width: size, height: size, borderRadius: size / 4 }}
+    >
+      <Icon name="bowl-mix" tone="accent" size={size * 0.55} />
+    </View>
+  );
 }

@@ -18,6 +18,7 @@ import {
   type Requirement,
 } from "@/domain/sowingPlan/requirement";
 import { selectToday } from "@/store/clock/todaySlice";
+import { selectSpareTrayCount } from "@/store/sowingPlan/sowingPlanSelectors";
 
 function SowingTags({ requirement }: { requirement: Requirement }): ReactElement {
   const { t } = useTranslation("orders");
@@ -25,6 +26,7 @@ function SowingTags({ requirement }: { requirement: Requirement }): ReactElement
   const { formatTrays } = useOrderText();
   const today = useAppSelector(selectToday);
   const { crop, startDate, plantDate, missingTrayCount, needsYield } = requirement;
+  const spareTrayCount = useAppSelector((state) => selectSpareTrayCount(state, requirement));
   const hours = crop.recipe.timings.presoakHours;
 
   if (needsYield) return <Tag label={t("sowing.needsYield")} tone="light" icon="help-circle-outline" />;
@@ -36,6 +38,13 @@ function SowingTags({ requirement }: { requirement: Requirement }): ReactElement
         <Tag label={t("sowing.topUp", { trays: formatTrays(missingTrayCount) })} tone="light" icon="plus" />
       )}
       <Tag label={t("sowing.seed", { weight: formatWeight(calculateSeedGrams(requirement)) })} tone="stack" />
+      {spareTrayCount > 0 && (
+        <Tag
+          label={t("sowing.spare", { trays: formatTrays(spareTrayCount) })}
+          tone="accent"
+          icon="swap-horizontal"
+        />
+      )}
       {hours > 0 && (
         <Tag
           label={

@@ -13,10 +13,15 @@ import { useAppNavigation } from "@/components/navigation/routes";
 import { MarginSheet } from "@/components/sowingPlan/MarginSheet";
 import { PlanList, type PlanView } from "@/components/sowingPlan/PlanList";
 import type { PlanWeek } from "@/domain/sowingPlan/planWeek";
+import type { Stock } from "@/domain/sowingPlan/sowingPlan";
 import { offerNotificationsAfterSave } from "@/store/notifications/permissionThunks";
 import { selectOrders } from "@/store/orders/orderSelectors";
-import { selectPlanWeeks, selectSurpluses } from "@/store/sowingPlan/sowingPlanSelectors";
-import { createWeekPlantings } from "@/store/sowingPlan/sowingPlanThunks";
+import {
+  selectPlanWeeks,
+  selectSurpluses,
+  selectUnsownSurpluses,
+} from "@/store/sowingPlan/sowingPlanSelectors";
+import { createWeekPlantings, dropSurplusTrays } from "@/store/sowingPlan/sowingPlanThunks";
 
 function CreatePlantingsButton({ week, weekIndex }: { week: PlanWeek; weekIndex: number }): ReactElement {
   const { t } = useTranslation("orders");
@@ -42,6 +47,19 @@ function CreatePlantingsButton({ week, weekIndex }: { week: PlanWeek; weekIndex:
   );
 }
 
+function DropSurplusButton({ surpluses }: { surpluses: readonly Stock[] }): ReactElement {
+  const { t } = useTranslation("orders");
+  const dispatch = useAppDispatch();
+  const showUndoToast = useUndoToast();
+
+  function dropAllTrays(): void {
+    const receipt = dispatch(dropSurplusTrays(surpluses.map(({ planting }) => planting.id)));
+    showUndoToast(t("surplus.droppedAll"), receipt, "warning");
+  }
+
+  return <Button label={t("surplus.dropAll")} onPress={dropAllTrays} />;
+}
+
 export default function SowingPlanScreen(): ReactElement {
   const { t } = useTranslation("orders");
   const navigation = useAppNavigation();
@@ -49,6 +67,7 @@ export default function SowingPlanScreen(): ReactElement {
   const [weekIndex, setWeekIndex] = useState(0);
   const [isMarginOpen, setIsMarginOpen] = useState(false);
   const week = useAppSelector(selectPlanWeeks)[weekIndex];
+  const unsownSurpluses = useAppSelector(selectUnsownSurpluses);
   const isEmpty = useAppSelector((state) => selectOrders(state).length + selectSurpluses(state).length === 0);
 
   if (isEmpty || week === undefined) {
@@ -68,6 +87,12 @@ export default function SowingPlanScreen(): ReactElement {
     );
   }
 
+  const footers = {
+    sowing: <CreatePlantingsButton week={week} weekIndex={weekIndex} />,
+    shortfall: null,
+    surplus: unsownSurpluses.length > 1 && <DropSurplusButton surpluses={unsownSurpluses} />,
+  };
+
   return (
     <Screen
       isScrollable={false}
@@ -83,7 +108,7 @@ export default function SowingPlanScreen(): ReactElement {
           }
         />
       }
-      footer={view === "sowing" && <CreatePlantingsButton week={week} weekIndex={weekIndex} />}
+      footer={footers[view]}
     >
       <PlanList
         view={view}

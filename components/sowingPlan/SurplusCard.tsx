@@ -36,7 +36,7 @@ export function SurplusCard({ surplus }: { surplus: Stock }): ReactElement {
   function dropTrays(): void {
     showUndoToast(
       t(reduced.deleted ? "surplus.dropped" : "surplus.shrunk"),
-      dispatch(dropSurplusTrays(planting.id)),
+      dispatch(dropSurplusTrays([planting.id])),
       "warning",
     );
   }

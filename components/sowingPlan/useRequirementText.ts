@@ -9,7 +9,7 @@ import { selectSettings } from "@/store/settings/settingsSelectors";
 interface RequirementText {
   /** "For Wed, Sep 16: Harbor Bistro" */
   delivery: string;
-  /** "1 kg + 10% ÷ 300 g (handbook) = 3.67". Undefined when no weight is divided by a yield. */
+  /** "(1 kg + 10%) ÷ 300 g own yield = 3.67". Undefined when no weight is divided by a yield. */
   formula: string | undefined;
 }
 

@@ -9,7 +9,7 @@ import { createCrop, type Crop } from "@/domain/sowingPlan/crop";
 import { createDraftPlantings, listCropsWithoutYield, listPlanWeeks } from "@/domain/sowingPlan/planWeek";
 import { calculateSeedGrams, isShortfall, type Requirement } from "@/domain/sowingPlan/requirement";
 import { createSowingPlan, PLAN_WEEK_COUNT, type PlanInput } from "@/domain/sowingPlan/sowingPlan";
-import { findSpareCover, listSurpluses } from "@/domain/sowingPlan/spareTrays";
+import { findSpareCover, isUnsown, listSurpluses } from "@/domain/sowingPlan/spareTrays";
 import { selectToday } from "@/store/clock/todaySlice";
 import {
   selectFinishedPlantings,
@@ -95,6 +95,10 @@ export const selectShortfalls = createSelector([selectSowingPlan], (plan) =>
 );
 
 export const selectSurpluses = createSelector([selectSowingPlan], listSurpluses);
+
+export const selectUnsownSurpluses = createSelector([selectSurpluses, selectToday], (surpluses, today) =>
+  surpluses.filter(({ planting }) => isUnsown(planting, today)),
+);
 
 export const selectCropsWithoutYield = createSelector([selectPlanWeeks], listCropsWithoutYield);
 

@@ -1,14 +1,14 @@
 import { reallocate } from "@/domain/sowingPlan/allocations";
 import type { Crop } from "@/domain/sowingPlan/crop";
 import { acceptPlanWeek } from "@/domain/sowingPlan/planWeek";
-import { findSpareCover, isUnsown, removeSpareTrays } from "@/domain/sowingPlan/spareTrays";
+import { findSpareCover, removeSpareTrays } from "@/domain/sowingPlan/spareTrays";
 import { type ChangeReceipt, saveRecords } from "@/store/records/recordThunks";
 import { selectDefaultSeedLot } from "@/store/seeds/seedLotSelectors";
 import {
   selectPlanInput,
   selectPlanWeeks,
   selectSowingPlan,
-  selectSurpluses,
+  selectUnsownSurpluses,
 } from "@/store/sowingPlan/sowingPlanSelectors";
 import type { AppThunk } from "@/store/storeTypes";
 import { saveVarietyPreference } from "@/store/varieties/saveVarietyPreference";
@@ -40,11 +40,10 @@ export function allocateSpareTrays(requirementId: string): AppThunk<ChangeReceip
 }
 
 /** Leaves a planting that is already soaked or sown as it is. */
-export function dropSurplusTrays(plantingId: string): AppThunk<ChangeReceipt> {
+export function dropSurplusTrays(plantingIds: readonly string[]): AppThunk<ChangeReceipt> {
   return (dispatch, getState) => {
-    const state = getState();
-    const plantings = selectSurpluses(state)
-      .filter(({ planting }) => planting.id === plantingId && isUnsown(planting, state.today))
+    const plantings = selectUnsownSurpluses(getState())
+      .filter(({ planting }) => plantingIds.includes(planting.id))
       .map(removeSpareTrays);
     return dispatch(saveRecords({ plantings }));
   };
