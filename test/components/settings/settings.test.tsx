@@ -52,6 +52,14 @@ describe("Settings", () => {
 });
 
 describe("Appearance", () => {
+  test("selects the system's dark scheme at the first launch", async () => {
+    const services = createFakeServices({ now: TEST_NOW });
+    services.systemColorScheme = "dark";
+    const { navigate } = await renderApp({ services });
+    await navigate("Appearance");
+    expect(screen.getByRole("radio", { name: "Dark" })).toBeChecked();
+  });
+
   test("resizes only the sample during a drag, and saves on release", async () => {
     const { navigate, store } = await renderWithReminders({ plantings: [] });
     await navigate("Appearance");
@@ -163,6 +171,7 @@ test("a render error is logged, and the crash screen exports it", async () => {
   const { navigate, press, services } = await renderWithReminders();
   // React reports a caught render error on the console.
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => undefined);
+  // The screen throws because it requires `plantingId`.
   await navigate("PlantingDetail", undefined);
   consoleError.mockRestore();
 
