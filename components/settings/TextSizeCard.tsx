@@ -52,7 +52,7 @@ export function TextSizeCard({ textScale, onChange }: TextSizeCardProps): ReactE
         <IconButton
           icon="format-font-size-decrease"
           label={t("appearance.smaller")}
-          isDisabled={percent <= MIN_PERCENT}
+          isDisabled={savedPercent <= MIN_PERCENT}
           onPress={() => {
             savePercent(percent - STEP_PERCENT);
           }}
@@ -85,7 +85,7 @@ export function TextSizeCard({ textScale, onChange }: TextSizeCardProps): ReactE
         <IconButton
           icon="format-font-size-increase"
           label={t("appearance.larger")}
-          isDisabled={percent >= MAX_PERCENT}
+          isDisabled={savedPercent >= MAX_PERCENT}
           onPress={() => {
             savePercent(percent + STEP_PERCENT);
           }}

@@ -1,7 +1,5 @@
-import { expect } from "@playwright/test";
-
 import { navigateTo, openPreview } from "@/dev/browser/previewPage";
-import { test } from "@/test/e2e/support/fixtures";
+import { expect, test } from "@/test/e2e/support/fixtures";
 
 test("dragging the slider to its end sets the largest text size", async ({ page }) => {
   await openPreview(page, { scenario: "empty" });
