@@ -1,9 +1,17 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { type ErrorLogEntry, MAX_ERROR_LOG_ENTRY_COUNT } from "@/domain/errors/errorLog";
-import { dataLoaded } from "@/store/records/recordActions";
+import { dataChanged, dataLoaded } from "@/store/records/recordActions";
 
 const initialState: ErrorLogEntry[] = [];
+
+/** Keeps the newest entries of both lists, oldest first, each id once. */
+function mergeEntries(first: ErrorLogEntry[], second: ErrorLogEntry[]): ErrorLogEntry[] {
+  const entriesById = new Map([...first, ...second].map((entry) => [entry.id, entry]));
+  return [...entriesById.values()]
+    .sort((earlier, later) => Date.parse(earlier.at) - Date.parse(later.at))
+    .slice(-MAX_ERROR_LOG_ENTRY_COUNT);
+}
 
 const errorLogSlice = createSlice({
   name: "errorLog",
@@ -13,10 +21,11 @@ const errorLogSlice = createSlice({
       [...entries, action.payload].slice(-MAX_ERROR_LOG_ENTRY_COUNT),
   },
   extraReducers: (builder) => {
-    // Entries that were logged before the load finished follow the stored ones.
-    builder.addCase(dataLoaded, (entries, { payload }) =>
-      [...(payload.errorLog ?? []), ...entries].slice(-MAX_ERROR_LOG_ENTRY_COUNT),
-    );
+    for (const actionCreator of [dataLoaded, dataChanged]) {
+      builder.addCase(actionCreator, (entries, { payload: { errorLog } }) =>
+        errorLog === undefined ? entries : mergeEntries(errorLog, entries),
+      );
+    }
   },
 });
 

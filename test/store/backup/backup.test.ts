@@ -5,6 +5,7 @@ import { createFarmRecords } from "@/dev/scenarios/farmScenario";
 import { USER_COLLECTION_NAMES } from "@/domain/records/collections";
 import { readBackup, shareBackup } from "@/store/backup/backupThunks";
 import { previewRestore, restoreBackup, undoRestore } from "@/store/backup/restoreThunks";
+import { logError } from "@/store/errors/logError";
 import { flushStorage } from "@/store/persistence/flushStorage";
 import { dataChanged } from "@/store/records/recordActions";
 import { plantingArbitrary } from "@/test/support/arbitraries";
@@ -64,6 +65,16 @@ test("a backup holds no sync state", async () => {
   source.services.syncTokenStore.token = "secret-token";
   source.store.dispatch(dataChanged({ sync: { desktop: { host: "farm-desk.local", port: 4815 } } }));
   expect(await exportText(source)).not.toMatch(/secret-token|farm-desk/);
+});
+
+test("restoring twice merges the error log once", async () => {
+  const source = await createTestStore();
+  source.store.dispatch(logError(new Error("disk full"), "Writing storage"));
+  const backup = await readText(await exportText(source));
+  const { store } = await createTestStore();
+  restore(store, backup);
+  restore(store, backup);
+  expect(store.getState().errorLog).toEqual(source.store.getState().errorLog);
 });
 
 test.each([
