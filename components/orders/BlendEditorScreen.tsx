@@ -117,9 +117,8 @@ export default function BlendEditorScreen({ navigation, route }: ScreenProps<"Bl
             control={control}
             name={`parts.${index}.percent`}
             label={t("blend.share", { number: index + 1 })}
-            isLabelHidden
             keyboardType="decimal-pad"
-            suffix={t("blend.shareSuffix")}
+            suffix="%"
           />
         </RemovableCard>
       ))}

@@ -55,7 +55,7 @@ export function YieldSheet({
           name={`yields.${index}.amount`}
           label={variety.name}
           keyboardType="decimal-pad"
-          suffix={t("yield.suffix", { unit: weightUnit })}
+          suffix={weightUnit}
         />
       ))}
     </Sheet>

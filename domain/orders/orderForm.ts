@@ -68,14 +68,10 @@ function createLineSchema(weightUnit: WeightUnit): z.ZodType<OrderLine, OrderLin
         const message = productKind === "variety" ? "varietyRequired" : "orders:errors.blendRequired";
         context.issues.push({ code: "custom", input: productId, path: ["productId"], message });
       }
-      if (data !== undefined) return { productKind, productId, unit, amount: data };
-      context.issues.push({
-        code: "custom",
-        input: amount,
-        path: ["amount"],
-        message: error.issues[0]?.message,
-      });
-      return z.NEVER;
+      for (const { message } of error?.issues ?? []) {
+        context.issues.push({ code: "custom", input: amount, path: ["amount"], message });
+      }
+      return { productKind, productId, unit, amount: data ?? NaN };
     });
 }
 

@@ -26,6 +26,14 @@ const states: ScreenState[] = [
     scenario: "farm",
     open: (page) => navigateTo(page, "BlendEditor", { blendId: "blend-house" }),
   },
+  {
+    name: "order-editor-errors",
+    scenario: "empty",
+    open: async (page) => {
+      await navigateTo(page, "OrderEditor");
+      await tapControl(page, "button", "Save order");
+    },
+  },
   { name: "sowing-plan", scenario: "farm", open: (page) => navigateTo(page, "SowingPlan") },
   {
     name: "sowing-plan-arithmetic",
@@ -46,6 +54,7 @@ const states: ScreenState[] = [
       await tapControl(page, "radio", /^Surplus/);
     },
   },
+  { name: "sowing-plan-empty", scenario: "empty", open: (page) => navigateTo(page, "SowingPlan") },
   { name: "rack-space", scenario: "farm", open: (page) => navigateTo(page, "RackSpace") },
   { name: "rack-space-empty", scenario: "empty", open: (page) => navigateTo(page, "RackSpace") },
 ];
