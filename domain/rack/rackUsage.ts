@@ -4,7 +4,7 @@ import { countRemainingTrays } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
 import { getSchedule, staysDarkUntilHarvest } from "@/domain/plantings/schedule";
 
-export const RACK_FORECAST_DAY_COUNT = 28;
+const RACK_FORECAST_DAY_COUNT = 28;
 
 export interface RackContext {
   today: LocalDate;

@@ -4,7 +4,7 @@ import type { MeasuredYield } from "@/domain/plantings/yieldStatistics";
 import type { Variety } from "@/domain/varieties/variety";
 import { getRecipe, type Recipe, type VarietyPreference } from "@/domain/varieties/varietyPreference";
 
-export const MIN_OWN_HARVEST_COUNT = 3;
+const MIN_OWN_HARVEST_COUNT = 3;
 
 export interface PlanningYield {
   source: "own" | "entered" | "handbook";
