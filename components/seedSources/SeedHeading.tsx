@@ -33,7 +33,7 @@ export function SeedHeading({
     <View className="flex-row items-center gap-3">
       {!isLargeText && <VarietyThumbnail illustration={illustration} size={isLarge ? 72 : 60} />}
       <View className="flex-1 gap-0.5">
-        <AppText variant={isLarge && !isLargeText ? "display" : "body"} weight="semibold" isHeading={isLarge}>
+        <AppText variant={isLarge ? "display" : "body"} weight="semibold" isHeading={isLarge}>
           {title}
         </AppText>
         {subtitle !== "" && (

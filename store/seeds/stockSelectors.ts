@@ -43,7 +43,7 @@ const selectLotsByVarietyId = lruMemoize(
 );
 
 /** By variety id, for each variety that has a seed source or a future sowing. */
-export const selectStockForecasts = createSelector(
+const selectStockForecasts = createSelector(
   [selectLotsByVarietyId, selectDemandsByVarietyId, selectToday],
   (lotsByVarietyId, demandsByVarietyId, today): ReadonlyMap<string, StockForecast> => {
     const forecasts = new Map<string, StockForecast>();
