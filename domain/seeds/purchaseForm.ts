@@ -38,7 +38,7 @@ function createBagGramsSchema(initial?: {
     if (result.success) return result.data === undefined ? undefined : result.data * GRAMS_PER_BAG_UNIT[unit];
     for (const { message } of result.error.issues)
       context.issues.push({ code: "custom", input: amount, message });
-    return z.NEVER;
+    return undefined;
   });
 }
 

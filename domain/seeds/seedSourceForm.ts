@@ -10,7 +10,7 @@ const linkInputSchema = z.string().transform((text, context) => {
   const link = parseLink(text);
   if (link !== undefined) return link.url;
   context.issues.push({ code: "custom", input: text, message: "urlInvalid" });
-  return z.NEVER;
+  return text;
 });
 
 export const shortTextInputSchema = z
