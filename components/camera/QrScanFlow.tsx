@@ -10,6 +10,7 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { PermissionExplanation } from "@/components/common/PermissionExplanation";
 import { useAnnouncement } from "@/components/common/useAnnouncement";
 import { useGuardedTask } from "@/components/hooks/useGuardedTask";
+import { useOpenSystemSettings } from "@/components/hooks/useOpenSystemSettings";
 import { useServices } from "@/components/hooks/useServices";
 import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 
@@ -28,7 +29,8 @@ interface QrScanFlowProps {
 /** The content of a scrollable Screen: the camera permission's states, then the scanner. */
 export function QrScanFlow({ purpose, onScan }: QrScanFlowProps): ReactElement | null {
   const { t } = useTranslation("sync", { keyPrefix: "camera" });
-  const { camera, haptics, links } = useServices();
+  const { camera, haptics } = useServices();
+  const openSettings = useOpenSystemSettings();
   const { permission, requestPermission } = useCameraPermission();
   const { isRunning, runTask } = useGuardedTask();
   const [scan, setScan] = useState<{ rejection: ScanRejection | undefined }>();
@@ -66,15 +68,7 @@ export function QrScanFlow({ purpose, onScan }: QrScanFlowProps): ReactElement |
     return (
       <View className="gap-3">
         <EmptyState icon="camera-off-outline" title={t("deniedTitle")} message={t(`${purpose}.denied`)} />
-        <Button
-          label={t("openSettings")}
-          onPress={() => {
-            runTask(links.openSystemSettings, {
-              context: "Opening system settings",
-              failureMessage: t("settingsFailed"),
-            });
-          }}
-        />
+        <Button label={t("openSettings")} onPress={openSettings} />
       </View>
     );
   }

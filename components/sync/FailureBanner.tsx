@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/common/Banner";
-import { useGuardedTask } from "@/components/hooks/useGuardedTask";
-import { useServices } from "@/components/hooks/useServices";
+import { useOpenSystemSettings } from "@/components/hooks/useOpenSystemSettings";
 import type { SyncFailure } from "@/store/sync/syncFailure";
 
 interface FailureBannerProps {
@@ -14,16 +13,7 @@ interface FailureBannerProps {
 
 export function FailureBanner({ failure, onTryAnyway }: FailureBannerProps): ReactElement {
   const { t } = useTranslation("sync");
-  const { links } = useServices();
-  const { runTask } = useGuardedTask();
-
-  function openSettings(): void {
-    runTask(links.openSystemSettings, {
-      context: "Opening system settings",
-      failureMessage: t("camera.settingsFailed"),
-    });
-  }
-
+  const openSettings = useOpenSystemSettings();
   const text = { title: t(`failure.${failure}.title`), message: t(`failure.${failure}.message`) };
   if (failure === "notOnWifi") {
     return (

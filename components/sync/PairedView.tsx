@@ -69,7 +69,7 @@ export function PairedView({ desktop, syncRun, onStartPairing }: PairedViewProps
       }
     >
       {failure && <FailureBanner failure={failure} onTryAnyway={() => startSync(true)} />}
-      <SyncStatusCard isRunning={isRunning} />
+      <SyncStatusCard isRunning={isRunning} hasFailed={failure !== undefined} />
       {isRunning && <SyncProgressCard progress={progress} />}
       <ReplacedVersionList />
       {result && "summary" in result && <SyncSummaryCard summary={result.summary} />}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
+import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { CenteredMessage } from "@/components/common/CenteredMessage";
 import { FormTextField } from "@/components/common/FormTextField";
@@ -99,6 +100,9 @@ export function PairingView({ currentAddress, onPaired, onCancel }: PairingViewP
         label={t("form.scan")}
         onPress={() => setIsScanning(true)}
       />
+      <AppText variant="caption" color="textMuted" className="text-center">
+        {t("form.orType")}
+      </AppText>
       <View className={isLargeText ? "gap-3" : "flex-row gap-3"}>
         <FormTextField
           control={control}

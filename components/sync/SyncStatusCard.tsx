@@ -10,14 +10,20 @@ import { useAppSelector } from "@/components/hooks/useStore";
 import { useAppearance } from "@/components/theme/useAppearance";
 import { countOutgoingChanges } from "@/domain/sync/phoneMerge";
 
-export function SyncStatusCard({ isRunning }: { isRunning: boolean }): ReactElement {
+interface SyncStatusCardProps {
+  isRunning: boolean;
+  hasFailed: boolean;
+}
+
+export function SyncStatusCard({ isRunning, hasFailed }: SyncStatusCardProps): ReactElement {
   const { t } = useTranslation("sync", { keyPrefix: "status" });
   const { isLargeText } = useAppearance();
   const { formatDateTime, formatNumber } = useFormatters();
   const lastSyncAt = useAppSelector((state) => state.sync.lastSyncAt);
   const count = useAppSelector(countOutgoingChanges);
   const idleTitle = count === 0 ? t("upToDate") : t("waiting", { count, amount: formatNumber(count) });
-  const idleIcon = count === 0 ? "check-circle-outline" : "upload-outline";
+  const connectedIcon = count === 0 ? "check-circle-outline" : "arrow-right-circle-outline";
+  const idleIcon = hasFailed ? "close-circle-outline" : connectedIcon;
   return (
     <HeroCard className="gap-4">
       {!isLargeText && (

@@ -1,6 +1,12 @@
 import { z } from "zod";
 
 import { parseDesktopAddress } from "@/domain/sync/desktopAddress";
+import type { DesktopAddress } from "@/domain/sync/syncState";
+
+export interface PairingInput {
+  address: DesktopAddress;
+  code: string;
+}
 
 /** Returns the six digits without the spaces or hyphens that group them, or undefined for any other text. */
 export function parsePairingCode(text: string): string | undefined {
@@ -20,8 +26,6 @@ export const pairingFormSchema = z
     if (code === undefined) {
       context.addIssue({ code: "custom", path: ["code"], message: "sync:error.codeInvalid" });
     }
-    return "error" in result || code === undefined ? z.NEVER : { address: result.address, code };
-  });
-
-export type PairingFormValues = z.input<typeof pairingFormSchema>;
-export type PairingInput = z.output<typeof pairingFormSchema>;
+    return "address" in result && code !== undefined ? { address: result.address, code } : undefined;
+  })
+  .nonoptional();

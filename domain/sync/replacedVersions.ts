@@ -84,8 +84,9 @@ export function findReplacedVersion(
   );
   let lostFields: string[] = [];
   if (unsentChange !== undefined) {
-    // Without `base` the edit is unknown, so every value that differs counts as part of it.
-    const { base } = unsentChange;
+    const isUnedited = "createdAt" in record && record.createdAt === record.updatedAt;
+    // Without a base the edit is unknown, so every value that differs counts as part of it.
+    const base = isUnedited ? record : unsentChange.base;
     lostFields = listLostKeys(indexFields(base ?? incoming), indexFields(record), indexFields(incoming));
     const baseEntries = base === undefined ? new Map<string, Entry>() : indexEntries(base);
     for (const id of listLostKeys(baseEntries, indexEntries(record), incomingEntries)) lostEntryIds.add(id);

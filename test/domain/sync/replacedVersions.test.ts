@@ -1,11 +1,11 @@
 import type { Planting } from "@/domain/plantings/planting";
 import { findReplacedVersion, reapplyPlanting } from "@/domain/sync/replacedVersions";
-import { buildPlanting } from "@/test/support/builders";
+import { buildPlanting, TEST_NOW } from "@/test/support/builders";
 import { HARVEST } from "@/test/support/syncFixtures";
 
 function mergeConflict(localEdit: Partial<Planting>, incomingEdit: Partial<Planting>, baseFields = {}) {
   const base = buildPlanting({ trayCount: 2, ...baseFields });
-  const local = { ...base, ...localEdit };
+  const local = { ...base, ...localEdit, updatedAt: TEST_NOW.toISOString() };
   const incoming = { ...base, ...incomingEdit };
   const unsentChange = { id: "planting:planting-1", updatedAt: local.updatedAt, base };
   const version = findReplacedVersion({ kind: "planting", record: local }, incoming, unsentChange, new Set());

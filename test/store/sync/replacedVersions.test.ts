@@ -1,5 +1,6 @@
 import { saveRecords, undoChange } from "@/store/records/recordThunks";
 import { applyReplacedVersion } from "@/store/sync/replacedVersionThunks";
+import { buildPlanting, TEST_NOW } from "@/test/support/builders";
 import {
   createPairedPhone,
   createSyncedPhone,
@@ -87,4 +88,15 @@ test("offers nothing when another phone undoes its own harvest", async () => {
 
   expect(first.getPlanting().harvests).toEqual([]);
   expect(first.listReplacedVersions()).toEqual([]);
+});
+
+test("offers nothing when a new planting is edited on the desktop after a lost reply", async () => {
+  const phone = await createPairedPhone();
+  phone.store.dispatch(saveRecords({ plantings: [buildPlanting({ createdAt: TEST_NOW.toISOString() })] }));
+  await phone.syncWithLostReply();
+  editOnDesktop(phone.desktop, { notes: "Desktop" });
+
+  await phone.sync();
+
+  expect(phone.listReplacedVersions()).toEqual([]);
 });
