@@ -6,8 +6,8 @@ import {
   type UserRecord,
   type UserRecordLists,
 } from "@/domain/records/collections";
-import { getNextUpdatedAt } from "@/domain/records/record";
-import { getSyncKey } from "@/domain/sync/syncState";
+import { getNextUpdatedAt, type VersionedRecord } from "@/domain/records/record";
+import { getSyncKey, type SyncKind } from "@/domain/sync/syncState";
 import { dataChanged } from "@/store/records/recordActions";
 import type { AppThunk, RootState } from "@/store/storeTypes";
 
@@ -22,9 +22,16 @@ function listUnsentChanges(state: RootState, lists: UserRecordLists): RecordType
   // Pairing sends every record, so an unpaired phone needs no marks.
   if (state.sync.desktop === null) return [];
   const { plantings = [], seedSources = [] } = lists;
+
+  function createMark(kind: SyncKind, { id, updatedAt }: VersionedRecord): RecordTypes["unsentChanges"] {
+    const key = getSyncKey(kind, id);
+    const previous = (kind === "planting" ? state.plantings : state.seedSources).get(id);
+    return { id: key, updatedAt, base: state.unsentChanges.get(key)?.base ?? previous };
+  }
+
   return [
-    ...plantings.map(({ id, updatedAt }) => ({ id: getSyncKey("planting", id), updatedAt })),
-    ...seedSources.map(({ id, updatedAt }) => ({ id: getSyncKey("seedSource", id), updatedAt })),
+    ...plantings.map((record) => createMark("planting", record)),
+    ...seedSources.map((record) => createMark("seedSource", record)),
   ];
 }
 

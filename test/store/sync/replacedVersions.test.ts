@@ -100,3 +100,24 @@ test("offers nothing when a new planting is edited on the desktop after a lost r
 
   expect(phone.listReplacedVersions()).toEqual([]);
 });
+
+test("offers nothing when the unsent edit was undone", async () => {
+  const phone = await createSyncedPhone();
+  phone.store.dispatch(undoChange(phone.editPlanting({ trayCount: 5 })));
+  editOnDesktop(phone.desktop, { notes: "Desktop" });
+
+  await phone.sync();
+
+  expect(phone.listReplacedVersions()).toEqual([]);
+});
+
+test("offers nothing when the desktop edits the phone's version after a lost reply", async () => {
+  const phone = await createSyncedPhone();
+  phone.editPlanting({ trayCount: 5 });
+  await phone.syncWithLostReply();
+  editOnDesktop(phone.desktop, { notes: "Desktop" });
+
+  await phone.sync();
+
+  expect(phone.listReplacedVersions()).toEqual([]);
+});
