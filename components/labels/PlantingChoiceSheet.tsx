@@ -1,0 +1,95 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button } from "@/components/common/Button";
+import { Checkbox } from "@/components/common/Checkbox";
+import { Chip } from "@/components/common/Chip";
+import { ChipRow } from "@/components/common/ChipRow";
+import { EmptyState } from "@/components/common/EmptyState";
+import { ListRow } from "@/components/common/ListRow";
+import { SearchField } from "@/components/common/SearchField";
+import { Sheet } from "@/components/common/Sheet";
+import { useFormatters } from "@/components/hooks/useFormatters";
+import type { PlantingSelection } from "@/components/labels/usePlantingSelection";
+import { ProductPicture } from "@/components/orders/ProductPicture";
+import type { Planting } from "@/domain/plantings/planting";
+import { searchPlantings } from "@/domain/trays/plantingSearch";
+
+interface PlantingChoiceSheetProps {
+  selection: PlantingSelection;
+  onClose: () => void;
+}
+
+export function PlantingChoiceSheet({ selection, onClose }: PlantingChoiceSheetProps): ReactElement {
+  const { t } = useTranslation(["labels", "steps", "common"]);
+  const { formatDate } = useFormatters();
+  const [query, setQuery] = useState("");
+  const matches = searchPlantings(selection.candidates, query);
+
+  function renderRow({ item: planting }: { item: Planting }): ReactElement {
+    const { name } = planting.varietySnapshot;
+    const details = [
+      formatDate(planting.plantDate),
+      t("steps:trayCount", { count: planting.trayCount }),
+      planting.trayLabel,
+    ]
+      .filter(Boolean)
+      .join(" · ");
+    return (
+      <ListRow
+        title={name}
+        subtitle={details}
+        leading={<ProductPicture varietyId={planting.varietyId} />}
+        trailing={
+          <Checkbox
+            label={t("plantings.row", { name, details })}
+            isChecked={selection.selectedIds.has(planting.id)}
+            onChange={() => selection.togglePlanting(planting)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      isOpen
+      isFullHeight
+      title={t("plantings.label")}
+      onClose={onClose}
+      footer={<Button label={t("plantings.done", { count: selection.plantings.length })} onPress={onClose} />}
+    >
+      <FlashList
+        data={matches}
+        keyExtractor={(planting) => planting.id}
+        renderItem={renderRow}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View className="gap-1.5 pb-1">
+            <SearchField label={t("plantings.search")} value={query} onChangeText={setQuery} />
+            <ChipRow>
+              <Chip label={t("plantings.thisWeek")} icon="calendar-week" onPress={selection.selectThisWeek} />
+              <Chip
+                label={t("plantings.all")}
+                icon="check-all"
+                onPress={() => selection.selectOnly(matches)}
+              />
+              <Chip label={t("plantings.none")} icon="close" onPress={() => selection.selectOnly([])} />
+            </ChipRow>
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title={t("common:noMatch.title")}
+            message={t("common:noMatch.message")}
+          />
+        }
+      />
+    </Sheet>
+  );
+}
