@@ -1,3 +1,5 @@
+import { createRandom as createNumberGenerator } from "@/components/illustrations/geometry/random";
+
 export interface Random {
   /** Returns a number from 0 up to, but not including, 1. */
   nextFraction: () => number;
@@ -7,16 +9,12 @@ export interface Random {
   nextId: () => string;
 }
 
-const MODULUS = 2_147_483_647;
-const MULTIPLIER = 48_271;
-
-/** A Park-Miller generator: equal seeds give equal sample data. */
+/** Equal values of `seed` give equal sample data. */
 export function createRandom(seed: number): Random {
-  let state = (Math.abs(seed) % (MODULUS - 1)) + 1;
+  const nextNumber = createNumberGenerator(seed);
 
   function nextFraction(): number {
-    state = (state * MULTIPLIER) % MODULUS;
-    return (state - 1) / (MODULUS - 1);
+    return nextNumber(0, 1);
   }
 
   function nextInteger(minimum: number, maximum: number): number {
