@@ -12,7 +12,17 @@ export const MAX_TEXT_LENGTH = 300;
 export const DIFFICULTIES = ["easy", "medium", "hard"] as const;
 export type Difficulty = (typeof DIFFICULTIES)[number];
 
-export const LEAF_SHAPES = ["heart", "oval", "round", "narrow", "frond", "tendril", "blade"] as const;
+export const LEAF_SHAPES = [
+  "heart",
+  "oval",
+  "round",
+  "pointed",
+  "narrow",
+  "frond",
+  "tendril",
+  "blade",
+  "thread",
+] as const;
 export type LeafShape = (typeof LEAF_SHAPES)[number];
 
 const hexColorSchema = z.string().regex(/^#[0-9A-Fa-f]{6}$/);

@@ -65,6 +65,12 @@ describe("bundled varieties", () => {
     expect(findDuplicates(illustrationKeys)).toEqual([]);
   });
 
+  test("no other family shares the leaf shape of the alliums", () => {
+    expect(findIds(({ illustration }) => illustration.leafShape === "thread")).toEqual(
+      findIds(({ family }) => family === "Amaryllidaceae"),
+    );
+  });
+
   test("each germinates by the day that the lights go on", () => {
     expect(findIds((variety) => variety.germinationDays > variety.stackDays + variety.blackoutDays)).toEqual(
       [],

@@ -6,15 +6,21 @@ import {
 } from "@/components/illustrations/geometry/path";
 import type { LeafShape } from "@/domain/varieties/variety";
 
-/** Path data by layer. `stalks` take the stem color and `tendrils` the leaf color. */
-export type PlantPaths = Partial<Record<"stalks" | "tendrils" | "leaves" | "highlights" | "veins", string>>;
+/** Path data by layer. `stalks` take the stem color and `tendrils` and `threads` the leaf color. */
+export type PlantPaths = Partial<
+  Record<"stalks" | "tendrils" | "threads" | "leaves" | "highlights" | "veins" | "seedCoats", string>
+>;
+
+/** A "thread" leaf is a stroke, and has no outline. */
+export type OutlinedLeafShape = Exclude<LeafShape, "thread">;
 
 // The right half of each outline from base to tip, as cubic Bézier points in unit space.
 // prettier-ignore
-const HALF_OUTLINES: Record<LeafShape, Point[]> = {
+const HALF_OUTLINES: Record<OutlinedLeafShape, Point[]> = {
   heart: [[0, 0], [0.24, 0.03], [0.62, 0.3], [0.6, 0.68], [0.58, 1.02], [0.18, 1.08], [0, 0.85]],
   oval: [[0, 0], [0.2, 0.08], [0.35, 0.36], [0.32, 0.62], [0.29, 0.85], [0.13, 0.98], [0, 1]],
   round: [[0, 0], [0.3, -0.04], [0.5, 0.2], [0.5, 0.48], [0.5, 0.78], [0.27, 1], [0, 1]],
+  pointed: [[0, 0], [0.3, -0.03], [0.45, 0.2], [0.38, 0.44], [0.31, 0.68], [0.1, 0.8], [0, 1]],
   narrow: [[0, 0], [0.17, 0.22], [0.23, 0.7], [0, 1]],
   frond: [
     [0, 0], [0.01, 0.03], [0.02, 0.06], [0.03, 0.09],
@@ -30,7 +36,7 @@ const HALF_OUTLINES: Record<LeafShape, Point[]> = {
 const MIDRIB: Point[] = [[0, 0], [0, 0.22], [0, 0.44], [0, 0.66]];
 
 /** Both halves wind in the same direction, so overlapping leaves of one path leave no holes. */
-export function traceLeaf(shape: LeafShape, placement: Placement): PlantPaths {
+export function traceLeaf(shape: OutlinedLeafShape, placement: Placement): PlantPaths {
   const outline = HALF_OUTLINES[shape];
   const right = placePoints(outline, placement);
   const left = placePoints(outline, { ...placement, width: -placement.width }).reverse();

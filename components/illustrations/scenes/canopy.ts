@@ -20,10 +20,12 @@ const PLANT_SPACING: Record<LeafShape, number> = {
   heart: 1.15,
   oval: 1.15,
   round: 1.05,
+  pointed: 1.3,
   narrow: 0.95,
   frond: 1.45,
   tendril: 1.3,
   blade: 0.75,
+  thread: 0.5,
 };
 
 // Alternating the brightness of adjacent rows separates their overlapping leaves.

@@ -31,7 +31,7 @@ function drawThumbnail(illustration: Illustration): Scene {
   const { leafShape } = illustration;
   const random = createRandom(getIllustrationKey(illustration));
   const composition = COMPOSITIONS[Math.floor(random(0, COMPOSITIONS.length))] ?? COMPOSITIONS[0];
-  const { back, front } = leafShape === "blade" ? GRASS : composition;
+  const { back, front } = leafShape === "blade" || leafShape === "thread" ? GRASS : composition;
   const direction = random(0, 1) < 0.5 ? -1 : 1;
 
   const drawPoses = (poses: Pose[], brightness: number, stemWidth: number): Layer[] => {
