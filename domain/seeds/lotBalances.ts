@@ -67,7 +67,8 @@ export function compareCorrections(first: Correction, second: Correction): numbe
  * Replays one variety's purchases, corrections and sowings, and returns its lots, oldest first.
  *
  * A sowing draws on the lot that it names. What that lot lacks, or all of it when it names none, comes from
- * the oldest lots bought by its date. A sowing that names a deleted lot draws on no other.
+ * the oldest lots bought by its date. A lot's weight is that of its purchase date, so it supplies no earlier
+ * sowing. A sowing that names a deleted lot draws on no other.
  */
 export function calculateLotBalances(sources: readonly SeedSource[], uses: readonly SeedUse[]): LotBalance[] {
   const lots = sources
@@ -98,12 +99,11 @@ export function calculateLotBalances(sources: readonly SeedSource[], uses: reado
 
   for (const use of [...uses].sort(compareSeedUses)) {
     applyCorrectionsBefore(use);
-    if (use.purchaseId === undefined) {
-      drawFromOldestLots(lots, use, use.grams);
-    } else {
-      const namedLot = lotsById.get(use.purchaseId);
-      if (namedLot !== undefined) drawFromOldestLots(lots, use, drawSeed(namedLot, use.grams));
-    }
+    const namedLot = use.purchaseId === undefined ? undefined : lotsById.get(use.purchaseId);
+    const isNamedLotDeleted = use.purchaseId !== undefined && namedLot === undefined;
+    if (isNamedLotDeleted) continue;
+    const isNamedLotAvailable = namedLot !== undefined && namedLot.purchase.date <= use.date;
+    drawFromOldestLots(lots, use, isNamedLotAvailable ? drawSeed(namedLot, use.grams) : use.grams);
   }
   applyCorrectionsBefore(undefined);
   return lots;

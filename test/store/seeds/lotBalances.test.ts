@@ -44,6 +44,8 @@ test.each<[string, Planting[], number[]]>([
   ],
   ["a sowing without a lot", [buildSowing("2026-08-25", 2)], [800, 500]],
   ["a sowing without a lot before any purchase", [buildSowing("2026-07-25", 2)], [1000, 500]],
+  ["a sowing dated before any purchase", [buildSowing("2026-07-25", 2, "A")], [1000, 500]],
+  ["a sowing dated before the purchase of its lot", [buildSowing("2026-08-10", 2, "B")], [800, 500]],
   ["a sowing that overdraws its lot", [buildSowing("2026-08-25", 12, "A")], [0, 300]],
   ["an overdraft before the next purchase", [buildSowing("2026-08-10", 12, "A")], [0, 500]],
   ["a sowing from a deleted lot", [buildSowing("2026-08-25", 2, "deleted")], [1000, 500]],
