@@ -13,6 +13,7 @@ import { SearchField } from "@/components/common/SearchField";
 import { TabHeader } from "@/components/common/TabHeader";
 import { useAnnouncement } from "@/components/common/useAnnouncement";
 import { HandbookFilterChips } from "@/components/handbook/HandbookFilterChips";
+import { HandbookOptionsButton } from "@/components/handbook/HandbookOptionsButton";
 import { VarietyRow } from "@/components/handbook/VarietyRow";
 import { useDebouncedValue } from "@/components/hooks/useDebouncedValue";
 import { useAppSelector } from "@/components/hooks/useStore";
@@ -55,11 +56,11 @@ export default function HandbookScreen(): ReactElement {
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  }, [query, filters, sort]);
 
   const listHeader = (
     <View className="gap-1.5 pb-2.5">
-      <HandbookFilterChips filters={filters} onChange={setFilters} sort={sort} onSortChange={setSort} />
+      <HandbookFilterChips filters={filters} onChange={setFilters} />
       {!isNarrowed && (
         <Card padding="rows">
           <ListRow
@@ -109,7 +110,7 @@ export default function HandbookScreen(): ReactElement {
       header={
         <TabHeader
           title={t("title")}
-          caption={caption}
+          caption={sort === "name" ? caption : t("list.fastestFirst", { caption })}
           action={
             <IconButton
               icon="plus"
@@ -123,8 +124,17 @@ export default function HandbookScreen(): ReactElement {
         />
       }
     >
-      <View className="px-5 pb-1.5 pt-1">
-        <SearchField label={t("list.search")} value={searchText} onChangeText={setSearchText} />
+      <View className="flex-row items-center gap-2 px-5 pb-1.5 pt-1">
+        <View className="flex-1">
+          <SearchField label={t("list.search")} value={searchText} onChangeText={setSearchText} />
+        </View>
+        <HandbookOptionsButton
+          sort={sort}
+          onSortChange={setSort}
+          filters={filters}
+          onFiltersChange={setFilters}
+          resultCount={varieties.length}
+        />
       </View>
       <FlashList
         ref={listRef}

@@ -1,7 +1,8 @@
 import type { Difficulty, Variety } from "@/domain/varieties/variety";
 import { searchVarieties, type VarietySearchIndex } from "@/domain/varieties/varietySearch";
 
-export type HandbookSort = "name" | "harvestDays";
+export const HANDBOOK_SORTS = ["name", "harvestDays"] as const;
+export type HandbookSort = (typeof HANDBOOK_SORTS)[number];
 
 export interface HandbookFilters {
   /** Empty allows every difficulty. */

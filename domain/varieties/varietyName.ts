@@ -1,3 +1,4 @@
+import { normalizeText } from "@/domain/text/search";
 import { MAX_NAME_LENGTH, type Variety } from "@/domain/varieties/variety";
 
 type NamedVariety = Pick<Variety, "id" | "name">;
@@ -28,4 +29,16 @@ export function createCopyName(name: string, varieties: readonly NamedVariety[])
     const copyName = stem.trimEnd() + suffix;
     if (!takenKeys.has(getVarietyNameKey(copyName))) return copyName;
   }
+}
+
+function listWordStems(name: string): string[] {
+  return normalizeText(name)
+    .split(" ")
+    .map((word) => word.replace(/(?:es?|s)$/, ""));
+}
+
+/** Omits the other names that only reorder, shorten or pluralize `name`, which exist for search and import. */
+export function listDistinctOtherNames({ name, otherNames }: Pick<Variety, "name" | "otherNames">): string[] {
+  const nameWords = listWordStems(name);
+  return otherNames.filter((otherName) => listWordStems(otherName).some((word) => !nameWords.includes(word)));
 }

@@ -8,6 +8,7 @@ import { STAGE_APPEARANCE } from "@/components/steps/stepAppearance";
 import { DifficultyTag } from "@/components/varieties/DifficultyTag";
 import { TrayPicture } from "@/components/varieties/TrayPicture";
 import type { Variety } from "@/domain/varieties/variety";
+import { listDistinctOtherNames } from "@/domain/varieties/varietyName";
 
 interface VarietyHeadingProps {
   variety: Variety;
@@ -18,6 +19,7 @@ interface VarietyHeadingProps {
 export function VarietyHeading({ variety, presoakHours }: VarietyHeadingProps): ReactElement {
   const { t } = useTranslation("handbook");
   const taxonomy = [variety.scientificName, variety.family].filter(Boolean).join(" · ");
+  const otherNames = variety.isCustom ? variety.otherNames : listDistinctOtherNames(variety);
   return (
     <>
       <TrayPicture illustration={variety.illustration} stage="harvest" />
@@ -30,9 +32,9 @@ export function VarietyHeading({ variety, presoakHours }: VarietyHeadingProps): 
             {taxonomy}
           </AppText>
         )}
-        {variety.otherNames.length > 0 && (
+        {otherNames.length > 0 && (
           <AppText variant="caption" color="textMuted">
-            {t("detail.otherNames", { names: variety.otherNames.join(", ") })}
+            {t("detail.otherNames", { names: otherNames.join(", ") })}
           </AppText>
         )}
       </View>

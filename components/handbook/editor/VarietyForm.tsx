@@ -4,7 +4,6 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common/Button";
-import { FieldRow } from "@/components/common/Field";
 import { FormTextField } from "@/components/common/FormTextField";
 import { Header } from "@/components/common/Header";
 import { Screen } from "@/components/common/Screen";
@@ -59,23 +58,21 @@ export function VarietyForm({ draft, varieties, isNew, onSave }: VarietyFormProp
         <TimingFields form={form} />
       </FormSection>
       <FormSection title={t("editor.seedSection")} hint={t("editor.seedHint")}>
-        <FieldRow>
-          <FormTextField
-            control={control}
-            name="seedingRateGPer1020"
-            label={t("editor.seedingRate")}
-            suffix={weightUnit}
-            keyboardType="decimal-pad"
-          />
-          <FormTextField
-            control={control}
-            name="typicalYieldGPer1020"
-            label={t("editor.yield")}
-            placeholder={optional}
-            suffix={weightUnit}
-            keyboardType="decimal-pad"
-          />
-        </FieldRow>
+        <FormTextField
+          control={control}
+          name="seedingRateGPer1020"
+          label={t("editor.seedingRate")}
+          suffix={weightUnit}
+          keyboardType="decimal-pad"
+        />
+        <FormTextField
+          control={control}
+          name="typicalYieldGPer1020"
+          label={t("editor.yield")}
+          placeholder={optional}
+          suffix={weightUnit}
+          keyboardType="decimal-pad"
+        />
         <Controller
           control={control}
           name="difficulty"

@@ -19,10 +19,12 @@ async function openScreen(name, params, options = {}) {
 describe("Handbook", () => {
   test("combines filters, and clears them from the no-match state", async () => {
     await openScreen("Tabs", { screen: "Handbook" }, { records });
-    // Jest reports a system font scale of 2, at which the filters start collapsed.
-    await pressControl(/Filter and sort/);
-    await pressControl("My plants", "checkbox");
+    await pressControl("Sort and filter");
+    await pressControl("My plants", "switch");
+    await pressControl("Show 1 variety");
     expect(screen.getByRole("button", { name: /^Garden mix/ })).toBeOnTheScreen();
+    // Jest reports a system font scale of 2, at which the chips start collapsed.
+    await pressControl(/Filters are on/);
     await pressControl("Hard", "checkbox");
     expect(screen.getByText("No varieties match")).toBeOnTheScreen();
     await pressControl("Clear filters");

@@ -1,6 +1,6 @@
 import { BUNDLED_VARIETIES } from "@/domain/varieties/bundledVarieties";
 import { findUnsafePlantKind } from "@/domain/varieties/unsafePlants";
-import { createCopyName, isVarietyNameTaken } from "@/domain/varieties/varietyName";
+import { createCopyName, isVarietyNameTaken, listDistinctOtherNames } from "@/domain/varieties/varietyName";
 
 describe("isVarietyNameTaken", () => {
   const varieties = [{ id: "1", name: "Épazote" }];
@@ -60,4 +60,9 @@ describe("findUnsafePlantKind", () => {
     );
     expect(flagged).toEqual([]);
   });
+});
+
+test("listDistinctOtherNames omits reordered, shortened and plural forms of the name", () => {
+  const otherNames = ["Daikon radish", "Daikon", "Radishes", "Mooli", "White radish"];
+  expect(listDistinctOtherNames({ name: "Radish, Daikon", otherNames })).toEqual(["Mooli", "White radish"]);
 });
