@@ -106,7 +106,7 @@ export default function BlendEditorScreen({ navigation, route }: ScreenProps<"Bl
             name={`parts.${index}.varietyId`}
             render={({ field, fieldState }) => (
               <VarietyField
-                label={t("editor.variety", { number: index + 1 })}
+                label={t("blend.variety", { number: index + 1 })}
                 error={translateError(fieldState.error)}
                 varietyId={field.value}
                 onChange={(varietyId) => field.onChange(varietyId)}

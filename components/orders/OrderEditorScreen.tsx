@@ -22,6 +22,7 @@ import { MAX_ORDER_LINE_COUNT } from "@/domain/orders/order";
 import {
   applyOrderForm,
   createLineValues,
+  createOrder,
   createOrderFormSchema,
   createOrderFormValues,
 } from "@/domain/orders/orderForm";
@@ -48,7 +49,10 @@ export default function OrderEditorScreen({ navigation, route }: ScreenProps<"Or
 
   const submitForm = handleSubmit(
     (output) => {
-      saveOrder(applyOrderForm(output, order, newOrderId), t("editor.saved"));
+      saveOrder(
+        order ? applyOrderForm(output, order, today) : createOrder(output, newOrderId),
+        t("editor.saved"),
+      );
       allowLeave();
       navigation.goBack();
     },

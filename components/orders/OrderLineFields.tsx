@@ -1,21 +1,16 @@
 import type { ReactElement } from "react";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Button } from "@/components/common/Button";
 import { FieldRow } from "@/components/common/Field";
 import { FormTextField } from "@/components/common/FormTextField";
 import { SegmentedControl } from "@/components/common/SegmentedControl";
-import { SelectField } from "@/components/common/SelectField";
 import { useValidationMessage } from "@/components/common/useValidationMessage";
 import { useFormatters } from "@/components/hooks/useFormatters";
-import { useAppSelector } from "@/components/hooks/useStore";
-import { useAppNavigation } from "@/components/navigation/routes";
+import { BlendField } from "@/components/orders/BlendField";
 import { VarietyField } from "@/components/varieties/VarietyField";
 import type { OrderLine } from "@/domain/orders/order";
 import type { OrderFormOutput, OrderFormValues } from "@/domain/orders/orderForm";
-import { selectBlends } from "@/store/orders/orderSelectors";
 
 interface OrderLineFieldsProps {
   control: Control<OrderFormValues, unknown, OrderFormOutput>;
@@ -25,15 +20,13 @@ interface OrderLineFieldsProps {
 
 export function OrderLineFields({ control, index, productKind }: OrderLineFieldsProps): ReactElement {
   const { t } = useTranslation("orders");
-  const navigation = useAppNavigation();
   const { weightUnit } = useFormatters();
   const translateError = useValidationMessage();
-  const blends = useAppSelector(selectBlends);
   const { field: product, fieldState } = useController({ control, name: `lines.${index}.productId` });
   const { field: unit } = useController({ control, name: `lines.${index}.unit` });
   const number = index + 1;
   const productProps = {
-    label: t(`editor.${productKind}`, { number }),
+    label: t("editor.item", { number }),
     error: translateError(fieldState.error),
     onChange: (productId: string) => product.onChange(productId),
   };
@@ -43,21 +36,7 @@ export function OrderLineFields({ control, index, productKind }: OrderLineFields
       {productKind === "variety" ? (
         <VarietyField {...productProps} varietyId={product.value} />
       ) : (
-        <View>
-          <SelectField
-            {...productProps}
-            options={blends.map((blend) => ({ value: blend.id, label: blend.name }))}
-            value={product.value}
-          />
-          {product.value === "" && (
-            <Button
-              variant="text"
-              className="self-start"
-              label={t("list.newBlend")}
-              onPress={() => navigation.navigate("BlendEditor")}
-            />
-          )}
-        </View>
+        <BlendField {...productProps} blendId={product.value} />
       )}
       <FieldRow>
         <FormTextField

@@ -9,6 +9,7 @@ import { SearchField } from "@/components/common/SearchField";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import { OrderCard } from "@/components/orders/OrderCard";
+import { OutdatedPackingBanner } from "@/components/sowingPlan/OutdatedPackingBanner";
 import {
   selectDeliveriesDueThisWeek,
   selectMatchingOrders,
@@ -34,6 +35,7 @@ export function OrderList({ header }: { header: ReactElement }): ReactElement {
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           {header}
+          <OutdatedPackingBanner />
           {(orderCount >= MIN_SEARCHABLE_ORDER_COUNT || query !== "") && (
             <SearchField label={t("list.search")} value={query} onChangeText={setQuery} />
           )}

@@ -99,7 +99,11 @@ export function PlanList({ view, week, weekIndex, onChangeView, onChangeWeek }: 
             {view === "sowing" && (
               <>
                 <WeekSummary week={week} weekIndex={weekIndex} onChangeWeek={onChangeWeek} />
-                <PlanNotices weekIndex={weekIndex} onEnterYields={setYieldCrops} />
+                <PlanNotices
+                  weekIndex={weekIndex}
+                  onEnterYields={setYieldCrops}
+                  onShowShortfalls={() => onChangeView("shortfall")}
+                />
               </>
             )}
           </View>

@@ -7,10 +7,11 @@ import { useAppSelector } from "@/components/hooks/useStore";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { useOrderText } from "@/components/orders/useOrderText";
 import { CapacityWarning } from "@/components/rack/CapacityWarning";
+import { OutdatedPackingBanner } from "@/components/sowingPlan/OutdatedPackingBanner";
 import type { Crop } from "@/domain/sowingPlan/crop";
 import {
   selectCropsWithoutYield,
-  selectDraftsThroughWeek,
+  selectPlantingsThroughWeek,
   selectShortfalls,
   selectSowingPlan,
 } from "@/store/sowingPlan/sowingPlanSelectors";
@@ -18,16 +19,17 @@ import {
 interface PlanNoticesProps {
   weekIndex: number;
   onEnterYields: (crops: readonly Crop[]) => void;
+  onShowShortfalls: () => void;
 }
 
-export function PlanNotices({ weekIndex, onEnterYields }: PlanNoticesProps): ReactElement {
+export function PlanNotices({ weekIndex, onEnterYields, onShowShortfalls }: PlanNoticesProps): ReactElement {
   const { t } = useTranslation("orders");
   const navigation = useAppNavigation();
   const { formatDate } = useFormatters();
   const { formatNames } = useOrderText();
   const crops = useAppSelector(selectCropsWithoutYield);
   const shortfalls = useAppSelector(selectShortfalls);
-  const drafts = useAppSelector((state) => selectDraftsThroughWeek(state, weekIndex));
+  const plantings = useAppSelector((state) => selectPlantingsThroughWeek(state, weekIndex));
   const [incompleteOrder] = useAppSelector(selectSowingPlan).incompleteOrders;
   const [firstShortfall] = shortfalls;
 
@@ -49,6 +51,7 @@ export function PlanNotices({ weekIndex, onEnterYields }: PlanNoticesProps): Rea
             name: firstShortfall.crop.variety.name,
             date: formatDate(firstShortfall.deliveryDate),
           })}
+          action={{ label: t("shortfall.show"), onPress: onShowShortfalls }}
         />
       )}
       {incompleteOrder && (
@@ -61,7 +64,8 @@ export function PlanNotices({ weekIndex, onEnterYields }: PlanNoticesProps): Rea
           }}
         />
       )}
-      <CapacityWarning plantings={drafts} />
+      <OutdatedPackingBanner />
+      <CapacityWarning plantings={plantings} />
     </>
   );
 }

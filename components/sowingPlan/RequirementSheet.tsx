@@ -22,6 +22,9 @@ function Arithmetic({ requirement }: { requirement: Requirement }): ReactElement
   const margin = useAppSelector((state) => selectSettings(state).safetyMarginPercent);
   const { crop, demand, marginFactor, exactTrayCount, requiredTrayCount, missingTrayCount } = requirement;
   const { planningYield } = crop;
+  const suppliedTrayCount = countSuppliedTrays(requirement);
+  // The two differ with spare trays, weighed cuts or another tray size.
+  const coveredTrayCount = requiredTrayCount - missingTrayCount;
 
   return (
     <Card padding="rows">
@@ -55,7 +58,12 @@ function Arithmetic({ requirement }: { requirement: Requirement }): ReactElement
           />
           <ListRow
             title={t("arithmetic.existing")}
-            value={`− ${formatTrays(countSuppliedTrays(requirement))}`}
+            subtitle={
+              suppliedTrayCount === coveredTrayCount
+                ? undefined
+                : t("arithmetic.existingShare", { trays: formatTrays(suppliedTrayCount) })
+            }
+            value={`− ${formatTrays(coveredTrayCount)}`}
           />
           <Divider />
           <ListRow

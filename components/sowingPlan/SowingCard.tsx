@@ -4,71 +4,93 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
-import { Tag } from "@/components/common/Tag";
+import { Icon, type IconName } from "@/components/common/Icon";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { useOrderText } from "@/components/orders/useOrderText";
 import { CropSummary } from "@/components/sowingPlan/CropSummary";
-import { useRequirementText } from "@/components/sowingPlan/useRequirementText";
+import type { Tone } from "@/components/theme/colors";
 import {
   calculateSeedGrams,
   countSuppliedTrays,
-  getShortfallCause,
   needsSowing,
   type Requirement,
 } from "@/domain/sowingPlan/requirement";
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectSpareTrayCount } from "@/store/sowingPlan/sowingPlanSelectors";
 
-function SowingTags({ requirement }: { requirement: Requirement }): ReactElement {
+function Note({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon name={icon} size={16} tone={tone} />
+      <AppText variant="caption" className="flex-1">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+/** What the grower needs for a sowing that is not a planting yet. */
+function SowingNotes({ requirement }: { requirement: Requirement }): ReactElement {
   const { t } = useTranslation("orders");
   const { formatDate, formatWeight } = useFormatters();
   const { formatTrays } = useOrderText();
   const today = useAppSelector(selectToday);
-  const { crop, startDate, plantDate, missingTrayCount, needsYield } = requirement;
   const spareTrayCount = useAppSelector((state) => selectSpareTrayCount(state, requirement));
+  const suppliedTrayCount = countSuppliedTrays(requirement);
+  const { crop, demand, startDate } = requirement;
+  const { planningYield } = crop;
   const hours = crop.recipe.timings.presoakHours;
+  const weight = formatWeight(calculateSeedGrams(requirement));
+  const soakText =
+    startDate < today
+      ? t("sowing.soakNow", { weight, hours })
+      : t("sowing.soakOn", { weight, date: formatDate(startDate) });
 
-  if (needsYield) return <Tag label={t("sowing.needsYield")} tone="light" icon="help-circle-outline" />;
-  if (!needsSowing(requirement))
-    return <Tag label={t("sowing.planned", { date: formatDate(plantDate) })} tone="accent" icon="check" />;
   return (
-    <View className="flex-row flex-wrap gap-1.5">
-      {getShortfallCause(requirement) !== "notSown" && (
-        <Tag label={t("sowing.topUp", { trays: formatTrays(missingTrayCount) })} tone="light" icon="plus" />
+    <View className="gap-1 pt-1">
+      {demand.grams > 0 && planningYield && (
+        <Note
+          icon="scale"
+          tone="neutral"
+          text={t(`sowing.yield.${planningYield.source}`, {
+            weight: formatWeight(planningYield.gramsPerTray),
+          })}
+        />
       )}
-      <Tag label={t("sowing.seed", { weight: formatWeight(calculateSeedGrams(requirement)) })} tone="stack" />
+      {hours > 0 ? (
+        <Note icon="water" tone="presoak" text={soakText} />
+      ) : (
+        <Note icon="seed-outline" tone="stack" text={t("plan.seedTotal", { weight })} />
+      )}
+      {suppliedTrayCount > 0 && (
+        <Note icon="plus" tone="light" text={t("sowing.topUp", { trays: formatTrays(suppliedTrayCount) })} />
+      )}
       {spareTrayCount > 0 && (
-        <Tag
-          label={t("sowing.spare", { trays: formatTrays(spareTrayCount) })}
-          tone="accent"
-          icon="swap-horizontal"
-        />
-      )}
-      {hours > 0 && (
-        <Tag
-          label={
-            startDate < today
-              ? t("sowing.soakNow", { hours })
-              : t("sowing.soakOn", { date: formatDate(startDate) })
-          }
-          tone="presoak"
-          icon="water"
-        />
+        <Note icon="swap-horizontal" tone="accent" text={t("sowing.spare", { count: spareTrayCount })} />
       )}
     </View>
   );
 }
 
-export function SowingCard({
-  requirement,
-  onPress,
-}: {
+function SowingStatus({ requirement }: { requirement: Requirement }): ReactElement {
+  const { t } = useTranslation("orders");
+  const { formatDate } = useFormatters();
+  if (requirement.needsYield)
+    return <Note icon="help-circle-outline" tone="light" text={t("sowing.needsYield")} />;
+  if (needsSowing(requirement)) return <SowingNotes requirement={requirement} />;
+  // Spare trays were sown before the requirement's own `plantDate`.
+  const plantDate = requirement.supplies.at(-1)?.planting.plantDate ?? requirement.plantDate;
+  return <Note icon="check" tone="accent" text={t("sowing.planned", { date: formatDate(plantDate) })} />;
+}
+
+interface SowingCardProps {
   requirement: Requirement;
   onPress: () => void;
-}): ReactElement {
-  const { formatTrays } = useOrderText();
-  const { delivery, formula } = useRequirementText(requirement);
+}
+
+export function SowingCard({ requirement, onPress }: SowingCardProps): ReactElement {
+  const { formatDelivery, formatTrays } = useOrderText();
   const { variety } = requirement.crop;
   const trayCount = needsSowing(requirement) ? requirement.missingTrayCount : countSuppliedTrays(requirement);
   return (
@@ -76,15 +98,10 @@ export function SowingCard({
       <CropSummary
         varietyId={variety.id}
         name={variety.name}
-        subtitle={delivery}
+        subtitle={formatDelivery(requirement)}
         figure={!requirement.needsYield && <AppText weight="bold">{formatTrays(trayCount)}</AppText>}
       >
-        {formula !== undefined && (
-          <AppText variant="caption" color="textMuted">
-            {formula}
-          </AppText>
-        )}
-        <SowingTags requirement={requirement} />
+        <SowingStatus requirement={requirement} />
       </CropSummary>
     </Card>
   );

@@ -13,7 +13,7 @@ import { useAppNavigation } from "@/components/navigation/routes";
 import { MarginSheet } from "@/components/sowingPlan/MarginSheet";
 import { PlanList, type PlanView } from "@/components/sowingPlan/PlanList";
 import type { PlanWeek } from "@/domain/sowingPlan/planWeek";
-import type { Stock } from "@/domain/sowingPlan/sowingPlan";
+import type { Stock } from "@/domain/sowingPlan/stock";
 import { offerNotificationsAfterSave } from "@/store/notifications/permissionThunks";
 import { selectOrders } from "@/store/orders/orderSelectors";
 import {
@@ -28,20 +28,18 @@ function CreatePlantingsButton({ week, weekIndex }: { week: PlanWeek; weekIndex:
   const dispatch = useAppDispatch();
   const showUndoToast = useUndoToast();
   const count = week.plantingCount;
-  const needsAllocation = week.unallocated.length > 0;
-  const idleLabel = t(needsAllocation ? "plan.updatePacking" : "plan.nothingToCreate");
 
   function acceptWeek(): void {
     const receipt = dispatch(createWeekPlantings(weekIndex));
     if (receipt.length === 0) return;
-    showUndoToast(count > 0 ? t("plan.created", { count }) : t("plan.packingUpdated"), receipt);
-    if (count > 0) void dispatch(offerNotificationsAfterSave());
+    showUndoToast(t("plan.created", { count }), receipt);
+    void dispatch(offerNotificationsAfterSave());
   }
 
   return (
     <Button
-      label={count > 0 ? t("plan.create", { count }) : idleLabel}
-      isDisabled={count === 0 && !needsAllocation}
+      label={count > 0 ? t("plan.create", { count }) : t("plan.nothingToCreate")}
+      isDisabled={count === 0}
       onPress={acceptWeek}
     />
   );

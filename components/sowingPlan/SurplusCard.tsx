@@ -12,7 +12,7 @@ import { useAppNavigation } from "@/components/navigation/routes";
 import { useOrderText } from "@/components/orders/useOrderText";
 import { CropSummary } from "@/components/sowingPlan/CropSummary";
 import { getSchedule } from "@/domain/plantings/schedule";
-import type { Stock } from "@/domain/sowingPlan/sowingPlan";
+import type { Stock } from "@/domain/sowingPlan/stock";
 import { isUnsown, removeSpareTrays } from "@/domain/sowingPlan/spareTrays";
 import { selectToday } from "@/store/clock/todaySlice";
 import { dropSurplusTrays } from "@/store/sowingPlan/sowingPlanThunks";

@@ -1,7 +1,7 @@
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { PlanWeek } from "@/domain/sowingPlan/planWeek";
 import { needsSowing, type Requirement } from "@/domain/sowingPlan/requirement";
-import type { Stock } from "@/domain/sowingPlan/sowingPlan";
+import type { Stock } from "@/domain/sowingPlan/stock";
 
 export type PlanRow = { key: string } & (
   | { kind: "day"; date: LocalDate }

@@ -15,6 +15,13 @@ const orderLineSchema = z.object({
   amount: z.number().positive(),
 });
 
+const releaseSchema = z.object({
+  plantingId: idSchema,
+  deliveryDate: localDateSchema,
+  /** The trays that the planting had allocated to `deliveryDate`, over all orders. */
+  trayCount: z.int().nonnegative(),
+});
+
 export const orderSchema = z.object({
   id: idSchema,
   customerName: nameSchema,
@@ -29,11 +36,12 @@ export const orderSchema = z.object({
    * The plantings that lost their allocations for a coming delivery of this order. The plan shows them as
    * surplus, and allocates them again if the delivery returns.
    */
-  releasedPlantings: z.array(z.object({ plantingId: idSchema, deliveryDate: localDateSchema })).optional(),
+  releasedPlantings: z.array(releaseSchema).optional(),
   notes: notesSchema,
   updatedAt: dateTimeSchema,
   deleted: z.boolean(),
 });
 
 export type Order = z.infer<typeof orderSchema>;
+export type Release = z.infer<typeof releaseSchema>;
 export type OrderLine = z.infer<typeof orderLineSchema>;

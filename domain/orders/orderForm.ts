@@ -32,7 +32,11 @@ export function createLineValues(productKind: OrderLine["productKind"]): OrderLi
   return { productKind, productId: "", unit: "grams", amount: "" };
 }
 
-/** A standing order opens on its next scheduled date, which keeps its rhythm. */
+/** The form shows a standing order's next scheduled date, because its first one can be years past. */
+function getFormDate(order: Order, today: LocalDate): LocalDate {
+  return listScheduledDates(order, today, undefined, 1)[0] ?? order.firstDeliveryDate;
+}
+
 export function createOrderFormValues(
   order: Order | undefined,
   today: LocalDate,
@@ -45,7 +49,7 @@ export function createOrderFormValues(
   return {
     customerName: order.customerName,
     frequency: order.frequency,
-    firstDeliveryDate: listScheduledDates(order, today, undefined, 1)[0] ?? order.firstDeliveryDate,
+    firstDeliveryDate: getFormDate(order, today),
     lines: order.lines.map((line) =>
       line.unit === "grams"
         ? { ...line, amount: formatWeightInput(line.amount, weightUnit), initialGrams: line.amount }
@@ -102,12 +106,17 @@ export function createOrderFormSchema(
   });
 }
 
-/** A delivery date after the order's end starts the order again. `saveRecords` sets `updatedAt`. */
-export function applyOrderForm(output: OrderFormOutput, order: Order | undefined, newOrderId: string): Order {
-  if (order === undefined) {
-    return { ...output, id: newOrderId, isPaused: false, skippedDates: [], updatedAt: "", deleted: false };
+/** `saveRecords` sets `updatedAt`. */
+export function createOrder(output: OrderFormOutput, id: string): Order {
+  return { ...output, id, isPaused: false, skippedDates: [], updatedAt: "", deleted: false };
+}
+
+/** An unedited date and frequency keep the stored schedule. A date after `endDate` starts the order again. */
+export function applyOrderForm(output: OrderFormOutput, order: Order, today: LocalDate): Order {
+  const { firstDeliveryDate, frequency } = output;
+  if (firstDeliveryDate === getFormDate(order, today) && frequency === order.frequency) {
+    return { ...order, ...output, firstDeliveryDate: order.firstDeliveryDate };
   }
-  const isRestarted =
-    output.firstDeliveryDate !== order.firstDeliveryDate && output.firstDeliveryDate > (order.endDate ?? "");
+  const isRestarted = order.endDate !== undefined && firstDeliveryDate > order.endDate;
   return { ...order, ...output, endDate: isRestarted ? undefined : order.endDate };
 }

@@ -1,15 +1,22 @@
 import { sumBy } from "@/domain/numbers/arithmetic";
 import { FLOAT_TOLERANCE } from "@/domain/numbers/roundUp";
-import type { Order } from "@/domain/orders/order";
+import type { Order, Release } from "@/domain/orders/order";
 import type { Portion } from "@/domain/orders/portions";
 import type { Allocation, Planting } from "@/domain/plantings/planting";
-import type { Requirement } from "@/domain/sowingPlan/requirement";
-import { isManagedAllocation, type PlanInput } from "@/domain/sowingPlan/sowingPlan";
-import { type Amount, calculateGrams, drawFromSupplies, type Supply } from "@/domain/sowingPlan/supply";
+import { calculateCoveredAmount, type Requirement } from "@/domain/sowingPlan/requirement";
+import type { PlanInput } from "@/domain/sowingPlan/sowingPlan";
+import { isManagedAllocation } from "@/domain/sowingPlan/stock";
+import {
+  type Amount,
+  calculateGrams,
+  countAllocatedTrays,
+  drawFromSupplies,
+  type Supply,
+} from "@/domain/sowingPlan/supply";
 
 /** Far below what a kitchen scale shows. */
 const MIN_ALLOCATION_GRAMS = 0.001;
-const MIN_UNALLOCATED_GRAMS = 1;
+const MIN_MISMATCH_GRAMS = 1;
 
 /** A requirement whose allocations are to be written again, with the trays that join it. */
 export interface Reallocation {
@@ -42,15 +49,13 @@ function calculateQuotas({ requirement, addedSupplies = [] }: Reallocation): [Su
   ]);
 }
 
-function listStoredAllocations({ deliveryDate }: Requirement, supplies: readonly Supply[]): Allocation[] {
-  return supplies.flatMap(({ planting }) =>
-    planting.allocations.filter((allocation) => allocation.deliveryDate === deliveryDate),
-  );
+function listStoredAllocations({ supplies, mistimedSupplies }: Requirement): Allocation[] {
+  return [...supplies, ...mistimedSupplies].flatMap((supply) => supply.allocations);
 }
 
 /** The stored allocations that count toward the requirement. */
-export function listSuppliedAllocations(requirement: Requirement): Allocation[] {
-  return listStoredAllocations(requirement, requirement.supplies);
+export function listSuppliedAllocations({ supplies }: Requirement): Allocation[] {
+  return supplies.flatMap((supply) => supply.allocations);
 }
 
 export function sumAllocations(allocations: readonly Allocation[]): Amount {
@@ -86,23 +91,43 @@ function takeAllocations(portions: Portion[], quota: Amount, deliveryDate: strin
   return allocations;
 }
 
-/** Whether the requirement's plantings can give more than their stored allocations say. */
-export function hasUnallocatedSupply(requirement: Requirement): boolean {
-  if (requirement.supplies.length === 0) return false;
-  const { demand, shortage } = requirement;
-  const stored = sumAllocations(listSuppliedAllocations(requirement));
+function exceedsAmount(amount: Amount, limit: Amount): boolean {
   return (
-    demand.grams - shortage.grams - stored.grams > MIN_UNALLOCATED_GRAMS ||
-    demand.trayCount - shortage.trayCount - stored.trayCount > FLOAT_TOLERANCE
+    amount.grams - limit.grams > MIN_MISMATCH_GRAMS || amount.trayCount - limit.trayCount > FLOAT_TOLERANCE
   );
 }
 
+/** Whether the requirement's plantings can give more than their stored allocations say. */
+function hasUnallocatedSupply(requirement: Requirement): boolean {
+  if (requirement.supplies.length === 0) return false;
+  return exceedsAmount(
+    calculateCoveredAmount(requirement),
+    sumAllocations(listSuppliedAllocations(requirement)),
+  );
+}
+
+/** Whether an order is allocated more than it takes, or under a former customer name. */
+function hasStaleAllocation(requirement: Requirement): boolean {
+  const allocations = listStoredAllocations(requirement);
+  return allocations.some(({ orderId, customerName }) => {
+    const portion = requirement.demand.portions.find((candidate) => candidate.orderId === orderId);
+    if (portion?.customerName !== customerName) return true;
+    return exceedsAmount(sumAllocations(allocations.filter((other) => other.orderId === orderId)), portion);
+  });
+}
+
+/**
+ * A restore or a sync changes orders and plantings separately, so their allocations can disagree. Either
+ * side can be the older one, which is why only the grower starts the correction.
+ */
+export function hasOutdatedAllocations(requirement: Requirement): boolean {
+  return hasStaleAllocation(requirement) || hasUnallocatedSupply(requirement);
+}
+
 export function involvesOrder(requirement: Requirement, orderIds: ReadonlySet<string>): boolean {
-  const stored = listStoredAllocations(requirement, [
-    ...requirement.supplies,
-    ...requirement.mistimedSupplies,
-  ]);
-  return [...stored, ...requirement.demand.portions].some(({ orderId }) => orderIds.has(orderId));
+  return [...listStoredAllocations(requirement), ...requirement.demand.portions].some(({ orderId }) =>
+    orderIds.has(orderId),
+  );
 }
 
 /** Returns the plantings whose allocations change, and the orders that release one. No other field changes. */
@@ -113,13 +138,13 @@ export function reallocate(
   const plantings = new Map<string, Planting>();
   const orders = new Map<string, Order>();
 
-  function releasePlanting(plantingId: string, { orderId, deliveryDate }: Allocation): void {
+  function recordRelease(orderId: string, release: Release): void {
     const order = orders.get(orderId) ?? input.ordersById.get(orderId);
     if (order === undefined) return;
     const others = (order.releasedPlantings ?? []).filter(
-      (entry) => entry.deliveryDate >= input.today && entry.plantingId !== plantingId,
+      (entry) => entry.deliveryDate >= input.today && entry.plantingId !== release.plantingId,
     );
-    orders.set(orderId, { ...order, releasedPlantings: [...others, { plantingId, deliveryDate }] });
+    orders.set(orderId, { ...order, releasedPlantings: [...others, release] });
   }
 
   for (const reallocation of reallocations) {
@@ -128,11 +153,19 @@ export function reallocate(
     for (const [supply, quota] of calculateQuotas(reallocation)) {
       const planting = plantings.get(supply.planting.id) ?? supply.planting;
       const previous = planting.allocations.filter(
-        (allocation) => allocation.deliveryDate === deliveryDate && isManagedAllocation(allocation, input),
+        (allocation) =>
+          allocation.deliveryDate === deliveryDate && isManagedAllocation(allocation, planting, input),
       );
       const next = takeAllocations(portions, quota, deliveryDate);
       if (JSON.stringify(previous) === JSON.stringify(next)) continue;
-      if (next.length === 0 && previous[0]) releasePlanting(planting.id, previous[0]);
+      const release = {
+        plantingId: planting.id,
+        deliveryDate,
+        trayCount: countAllocatedTrays(supply, previous),
+      };
+      for (const { orderId } of previous) {
+        if (!next.some((allocation) => allocation.orderId === orderId)) recordRelease(orderId, release);
+      }
       const kept = planting.allocations.filter((allocation) => !previous.includes(allocation));
       plantings.set(planting.id, { ...planting, allocations: [...kept, ...next] });
     }

@@ -4,7 +4,7 @@ import { listScheduledDates } from "@/domain/orders/deliveries";
 import type { Order } from "@/domain/orders/order";
 import type { Portion } from "@/domain/orders/portions";
 import { listSuppliedAllocations, sumAllocations } from "@/domain/sowingPlan/allocations";
-import { hasShortage, type Requirement } from "@/domain/sowingPlan/requirement";
+import { calculateCoveredAmount, hasShortage, type Requirement } from "@/domain/sowingPlan/requirement";
 import type { SowingPlan } from "@/domain/sowingPlan/sowingPlan";
 import type { Amount } from "@/domain/sowingPlan/supply";
 
@@ -26,14 +26,9 @@ function isAtMost(amount: Amount, limit: Amount): boolean {
 /** In a shortage, a customer is served only if allocated in full from trays that can give all their allocations. */
 function isServed(requirement: Requirement, portion: Portion): boolean {
   if (!hasShortage(requirement)) return true;
-  const { demand, shortage } = requirement;
   const allocations = listSuppliedAllocations(requirement);
-  const available = {
-    grams: demand.grams - shortage.grams,
-    trayCount: demand.trayCount - shortage.trayCount,
-  };
   const own = sumAllocations(allocations.filter(({ orderId }) => orderId === portion.orderId));
-  return isAtMost(portion, own) && isAtMost(sumAllocations(allocations), available);
+  return isAtMost(portion, own) && isAtMost(sumAllocations(allocations), calculateCoveredAmount(requirement));
 }
 
 function describeDelivery(order: Order, date: LocalDate, plan: SowingPlan): UpcomingDelivery {

@@ -8,7 +8,7 @@ import {
 import { sumBy } from "@/domain/numbers/arithmetic";
 import { createPlanting } from "@/domain/plantings/createPlanting";
 import { MAX_TRAY_COUNT, type Planting } from "@/domain/plantings/planting";
-import { hasUnallocatedSupply, type PlanChanges, reallocate } from "@/domain/sowingPlan/allocations";
+import { type PlanChanges, reallocate } from "@/domain/sowingPlan/allocations";
 import type { Crop } from "@/domain/sowingPlan/crop";
 import { calculateSeedGrams, needsSowing, type Requirement } from "@/domain/sowingPlan/requirement";
 import { PLAN_WEEK_COUNT, type PlanInput, type SowingPlan } from "@/domain/sowingPlan/sowingPlan";
@@ -21,8 +21,6 @@ export interface PlanWeek {
   requirements: Requirement[];
   /** The requirements that still need trays. */
   sowings: Requirement[];
-  /** The requirements whose existing trays are not yet allocated to their customers. */
-  unallocated: Requirement[];
   plantingCount: number;
   trayCount: number;
   seedGrams: number;
@@ -50,9 +48,6 @@ export function listPlanWeeks({ today, requirements }: SowingPlan): PlanWeek[] {
       endDate,
       requirements: sowable,
       sowings,
-      unallocated: due.filter(
-        (requirement) => !needsSowing(requirement) && hasUnallocatedSupply(requirement),
-      ),
       plantingCount: sumBy(sowings, countPlantings),
       trayCount: sumBy(sowings, (sowing) => sowing.missingTrayCount),
       seedGrams: sumBy(sowings, calculateSeedGrams),
@@ -98,5 +93,5 @@ export function acceptPlanWeek(week: PlanWeek, input: PlanInput, factory: Planti
       createSupply(planting, requirement.crop, requirement.marginFactor),
     ),
   }));
-  return reallocate([...sowings, ...week.unallocated.map((requirement) => ({ requirement }))], input);
+  return reallocate(sowings, input);
 }

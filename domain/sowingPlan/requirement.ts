@@ -3,7 +3,7 @@ import { sumBy } from "@/domain/numbers/arithmetic";
 import { FLOAT_TOLERANCE, roundUp } from "@/domain/numbers/roundUp";
 import { type Crop, getEarliestPlantDate } from "@/domain/sowingPlan/crop";
 import type { Demand } from "@/domain/sowingPlan/demand";
-import { type Amount, drawFromSupplies, type Supply } from "@/domain/sowingPlan/supply";
+import { type Amount, type DeliverySupply, drawFromSupplies } from "@/domain/sowingPlan/supply";
 
 /** One variety for one delivery day: what is ordered, what grows for it, and what is missing. */
 export interface Requirement {
@@ -19,9 +19,9 @@ export interface Requirement {
   /** The demand has grams, and the crop has no yield. The tray counts then cover only the whole trays. */
   needsYield: boolean;
   /** The allocated plantings whose harvest window covers the delivery. */
-  supplies: Supply[];
+  supplies: DeliverySupply[];
   /** The allocated plantings whose harvest window no longer covers it. */
-  mistimedSupplies: Supply[];
+  mistimedSupplies: DeliverySupply[];
   /** With the margin, before rounding. */
   exactTrayCount: number;
   requiredTrayCount: number;
@@ -68,6 +68,11 @@ export function createRequirement(input: RequirementInput, today: LocalDate): Re
 
 export function hasShortage({ shortage }: Requirement): boolean {
   return shortage.grams > FLOAT_TOLERANCE || shortage.trayCount > FLOAT_TOLERANCE;
+}
+
+/** Returns the part of the demand that the supplies are expected to give. */
+export function calculateCoveredAmount({ demand, shortage }: Requirement): Amount {
+  return { grams: demand.grams - shortage.grams, trayCount: demand.trayCount - shortage.trayCount };
 }
 
 export function needsSowing(requirement: Requirement): boolean {

@@ -3,19 +3,12 @@ import { roundUp } from "@/domain/numbers/roundUp";
 import type { Blend } from "@/domain/orders/blend";
 import { listDeliveryDates } from "@/domain/orders/deliveries";
 import type { Order } from "@/domain/orders/order";
-import { countRemainingTrays } from "@/domain/plantings/harvests";
-import type { Allocation, Planting } from "@/domain/plantings/planting";
+import type { Planting } from "@/domain/plantings/planting";
 import type { Crop } from "@/domain/sowingPlan/crop";
 import { type DemandByDate, sumDemand } from "@/domain/sowingPlan/demand";
 import { createRequirement, type Requirement } from "@/domain/sowingPlan/requirement";
-import {
-  countAllocatedTrays,
-  countUncutTrays,
-  createSupply,
-  drawFromSupplies,
-  isInHarvestWindow,
-  type Supply,
-} from "@/domain/sowingPlan/supply";
+import { createStocks, getAvailableSupply, type Stock } from "@/domain/sowingPlan/stock";
+import { countUncutTrays, drawFromSupplies, isInHarvestWindow } from "@/domain/sowingPlan/supply";
 
 export const PLAN_WEEK_COUNT = 4;
 
@@ -24,19 +17,11 @@ export interface PlanInput {
   /** Tombstones included, so that a deleted order differs from another phone's order. */
   ordersById: ReadonlyMap<string, Order>;
   blendsById: ReadonlyMap<string, Blend>;
-  /** The open plantings, and the finished ones that have an allocation for today or later. */
+  /** The open plantings, and the finished ones that have an allocation or a release for today or later. */
   plantings: readonly Planting[];
   /** Returns undefined for a deleted variety. */
   getCrop: (varietyId: string) => Crop | undefined;
   safetyMarginPercent: number;
-}
-
-/** The trays of a planting that no delivery has taken. */
-export interface Stock extends Supply {
-  /** The coming deliveries that the planting is allocated to, or was released from. */
-  deliveryDates: LocalDate[];
-  /** The latest delivery that takes trays from it. */
-  lastDrawDate?: LocalDate;
 }
 
 export interface SowingPlan {
@@ -47,55 +32,6 @@ export interface SowingPlan {
   spareStocks: Stock[];
   /** The orders that name a deleted variety or blend. */
   incompleteOrders: Order[];
-}
-
-/** False for past deliveries and for another phone's orders: the plan never changes those allocations. */
-export function isManagedAllocation(
-  allocation: Allocation,
-  { today, ordersById }: Pick<PlanInput, "today" | "ordersById">,
-): boolean {
-  return allocation.deliveryDate >= today && ordersById.has(allocation.orderId);
-}
-
-function collectReleasedDates({ ordersById, today }: PlanInput): Map<string, LocalDate[]> {
-  const datesByPlantingId = new Map<string, LocalDate[]>();
-  for (const order of ordersById.values()) {
-    for (const { plantingId, deliveryDate } of order.releasedPlantings ?? []) {
-      if (deliveryDate >= today) datesByPlantingId.set(plantingId, [deliveryDate]);
-    }
-  }
-  return datesByPlantingId;
-}
-
-function createStocks(input: PlanInput, marginFactor: number): Stock[] {
-  const releasedDates = collectReleasedDates(input);
-  const stocks: Stock[] = [];
-  for (const planting of input.plantings) {
-    const crop = input.getCrop(planting.varietyId);
-    if (crop === undefined) continue;
-    const supply = createSupply(planting, crop, marginFactor);
-    const allocatedDates = new Set<LocalDate>();
-    const fixedAllocations: Allocation[] = [];
-    for (const allocation of planting.allocations) {
-      if (isManagedAllocation(allocation, input)) allocatedDates.add(allocation.deliveryDate);
-      else if (isInHarvestWindow(planting, allocation.deliveryDate)) fixedAllocations.push(allocation);
-    }
-    stocks.push({
-      ...supply,
-      trayCount: Math.max(supply.trayCount - countAllocatedTrays(supply, fixedAllocations), 0),
-      deliveryDates: allocatedDates.size > 0 ? [...allocatedDates] : (releasedDates.get(planting.id) ?? []),
-    });
-  }
-  // The oldest planting is drawn first, so a later top-up is the one that becomes surplus.
-  return stocks.sort((first, second) => compareDates(first.planting.createdAt, second.planting.createdAt));
-}
-
-/** Cut trays count only as far as they are allocated to `deliveryDate`: the rest may have been sold. */
-function getAvailableSupply(stock: Stock, deliveryDate: LocalDate): Supply {
-  const { planting, gramsPerTray, safeGramsPerTray } = stock;
-  const allocations = planting.allocations.filter((allocation) => allocation.deliveryDate === deliveryDate);
-  const limit = Math.max(countRemainingTrays(planting), countAllocatedTrays(stock, allocations));
-  return { planting, gramsPerTray, safeGramsPerTray, trayCount: Math.min(stock.trayCount, limit) };
 }
 
 /** Serves the deliveries of one crop in date order, and subtracts the trays that each takes from `stocks`. */

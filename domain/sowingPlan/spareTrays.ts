@@ -2,7 +2,8 @@ import { compareDates, type LocalDate } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import type { Planting } from "@/domain/plantings/planting";
 import type { Requirement } from "@/domain/sowingPlan/requirement";
-import type { SowingPlan, Stock } from "@/domain/sowingPlan/sowingPlan";
+import type { SowingPlan } from "@/domain/sowingPlan/sowingPlan";
+import type { Stock } from "@/domain/sowingPlan/stock";
 import { isInHarvestWindow } from "@/domain/sowingPlan/supply";
 
 /** Returns the spare trays that were planned for an order. A planting made by hand is not surplus. */

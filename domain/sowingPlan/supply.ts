@@ -15,6 +15,12 @@ export interface Supply {
   safeGramsPerTray: number;
 }
 
+/** A supply as one delivery day sees it. */
+export interface DeliverySupply extends Supply {
+  /** The planting's stored allocations for that day that the plan may rewrite. */
+  allocations: Allocation[];
+}
+
 /** Counts the growing and the cut trays of `planting`. */
 export function createSupply(planting: Planting, crop: Crop, marginFactor: number): Supply {
   const trayCount = Math.max(planting.trayCount - sumBy(planting.losses, (loss) => loss.trayCount), 0);

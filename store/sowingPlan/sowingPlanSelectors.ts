@@ -5,11 +5,13 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import type { Planting } from "@/domain/plantings/planting";
 import { calculateMeasuredYield } from "@/domain/plantings/yieldStatistics";
+import { hasOutdatedAllocations } from "@/domain/sowingPlan/allocations";
 import { createCrop, type Crop } from "@/domain/sowingPlan/crop";
 import { createDraftPlantings, listCropsWithoutYield, listPlanWeeks } from "@/domain/sowingPlan/planWeek";
 import { calculateSeedGrams, isShortfall, type Requirement } from "@/domain/sowingPlan/requirement";
 import { createSowingPlan, PLAN_WEEK_COUNT, type PlanInput } from "@/domain/sowingPlan/sowingPlan";
 import { findSpareCover, isUnsown, listSurpluses } from "@/domain/sowingPlan/spareTrays";
+import { groupReleases } from "@/domain/sowingPlan/stock";
 import { selectToday } from "@/store/clock/todaySlice";
 import {
   selectFinishedPlantings,
@@ -57,12 +59,15 @@ export const selectCropGetter = createSelector(
 );
 
 const selectFinishedForComingDeliveries = createSelector(
-  [selectFinishedPlantings, selectToday],
-  (plantings, today) =>
-    plantings.filter(
-      ({ allocations }) =>
-        allocations.length > 0 && allocations.some(({ deliveryDate }) => deliveryDate >= today),
-    ),
+  [selectFinishedPlantings, (state: RootState) => state.orders, selectToday],
+  (plantings, ordersById, today) => {
+    const releasesByPlantingId = groupReleases(ordersById, today);
+    return plantings.filter(
+      ({ id, allocations }) =>
+        releasesByPlantingId.has(id) ||
+        (allocations.length > 0 && allocations.some(({ deliveryDate }) => deliveryDate >= today)),
+    );
+  },
 );
 
 export const selectPlanInput = createSelector(
@@ -94,6 +99,10 @@ export const selectShortfalls = createSelector([selectSowingPlan], (plan) =>
   plan.requirements.filter(isShortfall),
 );
 
+export const selectOutdatedRequirements = createSelector([selectSowingPlan], (plan) =>
+  plan.requirements.filter(hasOutdatedAllocations),
+);
+
 export const selectSurpluses = createSelector([selectSowingPlan], listSurpluses);
 
 export const selectUnsownSurpluses = createSelector([selectSurpluses, selectToday], (surpluses, today) =>
@@ -103,9 +112,15 @@ export const selectUnsownSurpluses = createSelector([selectSurpluses, selectToda
 export const selectCropsWithoutYield = createSelector([selectPlanWeeks], listCropsWithoutYield);
 
 /** The plantings that accepting every week up to and including `weekIndex` would create. */
-export const selectDraftsThroughWeek = createSelector(
+const selectDraftsThroughWeek = createSelector(
   [selectPlanWeeks, (_state: RootState, weekIndex: number) => weekIndex],
   (weeks, weekIndex) => createDraftPlantings(weeks.slice(0, weekIndex + 1).flatMap((week) => week.sowings)),
+);
+
+/** The open plantings, and the drafts up to and including `weekIndex`. */
+export const selectPlantingsThroughWeek = createSelector(
+  [selectOpenPlantings, selectDraftsThroughWeek],
+  (plantings, drafts) => [...plantings, ...drafts],
 );
 
 export function selectAllPlanDrafts(state: RootState): Planting[] {

@@ -5,6 +5,7 @@ import { findSpareCover, removeSpareTrays } from "@/domain/sowingPlan/spareTrays
 import { type ChangeReceipt, saveRecords } from "@/store/records/recordThunks";
 import { selectDefaultSeedLot } from "@/store/seeds/seedLotSelectors";
 import {
+  selectOutdatedRequirements,
   selectPlanInput,
   selectPlanWeeks,
   selectSowingPlan,
@@ -26,6 +27,14 @@ export function createWeekPlantings(weekIndex: number): AppThunk<ChangeReceipt> 
         : { ...planting, seedLot: selectDefaultSeedLot(state, planting.varietyId) },
     );
     return dispatch(saveRecords({ ...changes, plantings }));
+  };
+}
+
+/** Rewrites the allocations that disagree with the orders. No tray count or date changes. */
+export function updateAllocations(): AppThunk<ChangeReceipt> {
+  return (dispatch, getState) => {
+    const reallocations = selectOutdatedRequirements(getState()).map((requirement) => ({ requirement }));
+    return dispatch(saveRecords(reallocate(reallocations, selectPlanInput(getState()))));
   };
 }
 

@@ -38,11 +38,28 @@ describe("order form", () => {
     expect(values.firstDeliveryDate).toBe("2026-10-14");
   });
 
+  function editOrder(order, fields) {
+    const values = createOrderFormValues(order, TODAY, "g");
+    const schema = createOrderFormSchema("g", TODAY, values.firstDeliveryDate);
+    return applyOrderForm(schema.parse({ ...values, ...fields }), order, TODAY);
+  }
+
+  test.each([undefined, "2026-12-31", "2026-01-01"])(
+    "editing an old standing order with endDate %s keeps its schedule",
+    (endDate) => {
+      const order = buildOrder({ frequency: "biweekly", firstDeliveryDate: "2025-03-05", endDate });
+      expect(editOrder(order, { notes: "Back door" })).toEqual({ ...order, notes: "Back door" });
+    },
+  );
+
+  test("a new frequency starts on the date that the form shows", () => {
+    const order = buildOrder({ frequency: "weekly", firstDeliveryDate: "2025-03-05" });
+    expect(editOrder(order, { frequency: "biweekly" }).firstDeliveryDate).toBe("2026-09-09");
+  });
+
   test("a new date after the end restarts the order", () => {
     const order = buildOrder({ endDate: "2026-09-20" });
-    expect(
-      applyOrderForm({ ...order, firstDeliveryDate: "2026-10-01" }, order, "new").endDate,
-    ).toBeUndefined();
+    expect(editOrder(order, { firstDeliveryDate: "2026-10-01" }).endDate).toBeUndefined();
   });
 });
 

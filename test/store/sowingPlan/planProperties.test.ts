@@ -8,6 +8,7 @@ import { listPortions } from "@/domain/orders/portions";
 import { plantingSchema } from "@/domain/plantings/planting";
 import { isInHarvestWindow } from "@/domain/sowingPlan/supply";
 import { saveOrder } from "@/store/orders/orderThunks";
+import { selectOutdatedRequirements } from "@/store/sowingPlan/sowingPlanSelectors";
 import { createPlanStore } from "@/test/store/sowingPlan/createPlanStore";
 import { buildBlend, buildOrder, buildYieldPreference } from "@/test/support/orderBuilders";
 
@@ -109,4 +110,9 @@ test("every planting is valid and large enough for its allocations", () =>
 test("planning again adds nothing", () =>
   assertForAcceptedPlans(({ acceptWeek }) => {
     expect(WEEK_INDEXES.flatMap((weekIndex) => acceptWeek(weekIndex))).toEqual([]);
+  }));
+
+test("edits and planning leave no allocation outdated", () =>
+  assertForAcceptedPlans(({ store }) => {
+    expect(selectOutdatedRequirements(store.getState())).toEqual([]);
   }));

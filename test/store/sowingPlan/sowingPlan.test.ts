@@ -11,6 +11,7 @@ import { allocateSpareTrays, saveExpectedYield } from "@/store/sowingPlan/sowing
 import { createPlanStore } from "@/test/store/sowingPlan/createPlanStore";
 import { buildPlanting } from "@/test/support/builders";
 import { buildBlend, buildLine, buildOrder, buildYieldPreference } from "@/test/support/orderBuilders";
+import { buildPurchase, buildSeedSource } from "@/test/support/seedBuilders";
 
 function buildTimingPreference(timings) {
   return { ...buildYieldPreference(), timings: { ...pickTimings(getBundledVariety("radish")), ...timings } };
@@ -128,6 +129,15 @@ describe("accepting a week", () => {
     plan.acceptWeek();
     expect(plan.getAllocations()).toEqual([
       { orderId: "order-1", customerName: "Harbor Bistro", deliveryDate: "2026-09-16", grams: 1000 },
+    ]);
+  });
+
+  test("gives each new planting the variety's oldest seed lot", async () => {
+    const purchases = [buildPurchase("newer", { date: "2026-08-20" }), buildPurchase("older")];
+    const plan = await createPlanStore({ seedSources: [buildSeedSource({ purchases })] });
+    plan.acceptWeek();
+    expect(plan.getPlantings()).toMatchObject([
+      { seedLot: { seedSourceId: "source-1", lotNumber: "older" } },
     ]);
   });
 

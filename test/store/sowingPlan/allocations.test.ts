@@ -1,0 +1,78 @@
+import { addHarvest } from "@/domain/plantings/harvests";
+import { dataChanged } from "@/store/records/recordActions";
+import { selectOutdatedRequirements } from "@/store/sowingPlan/sowingPlanSelectors";
+import { updateAllocations } from "@/store/sowingPlan/sowingPlanThunks";
+import { createAcceptedPlanStore, createPlanStore } from "@/test/store/sowingPlan/createPlanStore";
+import { buildLine, buildOrder } from "@/test/support/orderBuilders";
+
+const DELIVERY_DATE = "2026-09-16";
+
+function cutAllTrays(plan) {
+  plan.setToday(DELIVERY_DATE);
+  plan.editPlanting((planting) => {
+    const { trayCount } = planting;
+    return addHarvest(planting, {
+      id: "cut",
+      date: DELIVERY_DATE,
+      trayCount,
+      grams: trayCount * 300,
+      isSecondCut: false,
+    });
+  });
+}
+
+describe("an order that a restore replaces", () => {
+  async function restoreOrder(fields) {
+    const plan = await createAcceptedPlanStore("2026-09-12");
+    plan.store.dispatch(dataChanged({ put: { orders: [buildOrder(fields)] } }));
+    return plan;
+  }
+
+  test.each([
+    ["smaller", { lines: [buildLine({ amount: 400 })] }, [{ grams: 400 }]],
+    ["larger", { lines: [buildLine({ amount: 1100 })] }, [{ grams: 1100 }]],
+    ["renamed", { customerName: "Harbor Grill" }, [{ customerName: "Harbor Grill" }]],
+    ["skipped", { skippedDates: [DELIVERY_DATE] }, []],
+  ])("and is now %s gets matching allocations on request", async (_name, fields, expectedAllocations) => {
+    const plan = await restoreOrder(fields);
+    plan.store.dispatch(updateAllocations());
+    expect(plan.getAllocations()).toMatchObject(expectedAllocations);
+    expect(selectOutdatedRequirements(plan.store.getState())).toEqual([]);
+  });
+
+  test("with the same amounts is not outdated", async () => {
+    const plan = await restoreOrder({ notes: "Back door" });
+    expect(selectOutdatedRequirements(plan.store.getState())).toEqual([]);
+  });
+});
+
+describe("a delivery whose trays are cut", () => {
+  test.each([
+    ["its own planting", []],
+    ["a shared planting", [buildOrder({ id: "order-2", customerName: "Market" })]],
+  ])("gets %s back after a skip", async (_name, otherOrders) => {
+    const plan = await createPlanStore({ orders: [buildOrder(), ...otherOrders] });
+    plan.acceptWeek();
+    cutAllTrays(plan);
+    plan.editOrder({ skippedDates: [DELIVERY_DATE] });
+
+    plan.editOrder({ skippedDates: [] });
+
+    expect(plan.getShortfalls()).toEqual([]);
+    expect(plan.getAllocations().filter(({ orderId }) => orderId === "order-1")).toMatchObject([
+      { grams: 1000 },
+    ]);
+  });
+
+  test.each([
+    [{ isPaused: true }, 1],
+    [{ deleted: true }, 1],
+    [{ skippedDates: [DELIVERY_DATE] }, 0],
+    [{ isPaused: true, skippedDates: [DELIVERY_DATE] }, 0],
+  ])("after the edit %j on the delivery day keeps %i allocations", async (fields, allocationCount) => {
+    const plan = await createAcceptedPlanStore();
+    cutAllTrays(plan);
+    plan.editOrder(fields);
+    expect(plan.getAllocations()).toHaveLength(allocationCount);
+  });
+});
