@@ -1,6 +1,6 @@
 import "@/global.css";
 
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -13,17 +13,16 @@ import { SettingsProvider } from "@/app/SettingsProvider";
 import { ServicesContext } from "@/components/hooks/useServices";
 import { i18n } from "@/i18n/i18n";
 import type { AppServices } from "@/services/AppServices";
-import { type AppStore, createAppStore } from "@/store/createAppStore";
+import type { AppStore } from "@/store/createAppStore";
 
 interface AppProps {
   services: AppServices;
-  /** A store made with `createAppStore(services)`, for an entry point that inspects it. */
-  store?: AppStore;
+  /** Made with `createAppStore(services)`. */
+  store: AppStore;
   navigationRef?: NavigationRef;
 }
 
-export function App({ services, store: suppliedStore, navigationRef }: AppProps): ReactElement {
-  const [store] = useState(() => suppliedStore ?? createAppStore(services));
+export function App({ services, store, navigationRef }: AppProps): ReactElement {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>

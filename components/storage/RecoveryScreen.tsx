@@ -7,6 +7,7 @@ import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Screen } from "@/components/common/Screen";
 import { useToast } from "@/components/common/useToast";
+import { useErrorLogExport } from "@/components/errors/useErrorLogExport";
 import { useGuardedTask } from "@/components/hooks/useGuardedTask";
 import { useAppDispatch } from "@/components/hooks/useStore";
 import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
@@ -19,6 +20,7 @@ export function RecoveryScreen({ problem }: { problem: LoadProblem }): ReactElem
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const { isRunning, runTask } = useGuardedTask();
+  const exportAction = useErrorLogExport();
 
   function continueWithReadableData(): void {
     runTask(() => dispatch(loadReadableData()), {
@@ -75,7 +77,9 @@ export function RecoveryScreen({ problem }: { problem: LoadProblem }): ReactElem
             )}
           </>
         )}
-        {problem.kind !== "unreadable" && (
+        {problem.kind === "unreadable" ? (
+          <Button variant="text" icon="email-outline" {...exportAction} />
+        ) : (
           <Button variant="text" icon="share-variant-outline" label={t("shareRawData")} onPress={shareData} />
         )}
       </View>

@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "@/components/common/Banner";
 import { useAppDispatch, useAppSelector } from "@/components/hooks/useStore";
@@ -14,16 +14,11 @@ export function WriteFailureNotice({ children }: { children: ReactNode }): React
   const dispatch = useAppDispatch();
   const { hasWriteFailed } = useAppSelector(selectStorageStatus);
   const insets = useSafeAreaInsets();
-  // The banner takes the top inset, so the screens below it must not add it again.
-  const childInsets = useMemo(
-    () => (hasWriteFailed ? { ...insets, top: 0 } : insets),
-    [hasWriteFailed, insets],
-  );
   return (
     <>
       {hasWriteFailed && (
-        <View className="max-h-[35%] w-full max-w-content self-center" style={{ marginTop: insets.top }}>
-          <ScrollView contentContainerClassName="px-5 pt-2">
+        <View className="z-10 max-h-[35%] bg-background" style={{ paddingTop: insets.top }}>
+          <ScrollView tabIndex={0} contentContainerClassName="w-full max-w-content self-center px-5 pt-2">
             <Banner
               tone="danger"
               title={t("writeFailed.title")}
@@ -33,7 +28,10 @@ export function WriteFailureNotice({ children }: { children: ReactNode }): React
           </ScrollView>
         </View>
       )}
-      <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
+      {/* Each screen adds the top inset, which then lies behind the banner. */}
+      <View className="flex-1" style={{ marginTop: hasWriteFailed ? -insets.top : 0 }}>
+        {children}
+      </View>
     </>
   );
 }

@@ -34,6 +34,15 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+/** Returns the fields of `json` that are valid settings, so that one bad value does not reset the others. */
+export function pickValidSettings(json: unknown): Partial<Settings> {
+  const schema = settingsSchema.partial();
+  const validEntries = Object.entries(json ?? {}).filter(
+    ([name, value]: [string, unknown]) => schema.safeParse({ [name]: value }).success,
+  );
+  return schema.parse(Object.fromEntries(validEntries));
+}
+
 export function createDefaultSettings(
   deviceDefaults: Pick<Settings, "theme" | "weightUnit" | "firstWeekday">,
 ): Settings {

@@ -14,6 +14,8 @@ export interface Persistence {
   queueValue: (key: string, value: unknown) => void;
   /** Writes all queued values in one transaction. After a rejection they stay queued. */
   flush: () => Promise<void>;
+  /** Runs `task` when no write and no other task is running. `task` must not wait for `flush`. */
+  runExclusively: <Result>(task: () => Promise<Result>) => Promise<Result>;
 }
 
 export function createPersistence(storage: KeyValueStorage): Persistence {
@@ -21,7 +23,7 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
   let hasVersionKey = false;
   let needsRecovery = false;
   const queuedValues = new Map<string, unknown>();
-  let lastWrite = Promise.resolve();
+  let lastTask: Promise<unknown> = Promise.resolve();
 
   function open(contents: StorageContents): void {
     ({ buckets, hasVersionKey } = contents);
@@ -70,10 +72,11 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     for (const [key, value] of values) if (queuedValues.get(key) === value) queuedValues.delete(key);
   }
 
-  function flush(): Promise<void> {
-    lastWrite = lastWrite.then(writeQueuedValues, writeQueuedValues);
-    return lastWrite;
+  function runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
   }
 
-  return { open, queueRecords, queueValue, flush };
+  return { open, queueRecords, queueValue, runExclusively, flush: () => runExclusively(writeQueuedValues) };
 }

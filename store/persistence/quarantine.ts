@@ -6,7 +6,7 @@ import type { AppThunk } from "@/store/storeTypes";
 
 /**
  * Copies each damaged value to a quarantine key, which is never written again, and leaves only the valid
- * records under the original key. Resolves to the damaged keys.
+ * records or settings under the original key. Resolves to the damaged keys.
  */
 export async function quarantineDamagedEntries(
   storage: KeyValueStorage,
@@ -20,16 +20,17 @@ export async function quarantineDamagedEntries(
     `${QUARANTINE_KEY_PREFIX}${quarantineId}/${key}`,
     value,
   ]);
+  const validParts = new Map<string, unknown>([...buckets, [DOCUMENT_KEYS.settings, data.settings]]);
   for (const key of damagedKeys) {
-    if (buckets.has(key)) entries.push([key, JSON.stringify(buckets.get(key))]);
+    if (validParts.has(key)) entries.push([key, JSON.stringify(validParts.get(key))]);
   }
   // A full sync brings back the desktop's copy of each lost record.
   if (data.sync !== undefined)
     entries.push([DOCUMENT_KEYS.sync, JSON.stringify({ ...data.sync, since: null })]);
   await writeTransaction(storage, entries);
 
-  const damagedDocumentKeys = damagedKeys.filter((key) => !buckets.has(key));
-  if (damagedDocumentKeys.length > 0) await storage.multiRemove(damagedDocumentKeys);
+  const unreadableKeys = damagedKeys.filter((key) => !validParts.has(key));
+  if (unreadableKeys.length > 0) await storage.multiRemove(unreadableKeys);
   return damagedKeys;
 }
 

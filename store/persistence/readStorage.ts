@@ -3,7 +3,7 @@ import { z } from "zod";
 import { errorLogEntrySchema } from "@/domain/errors/errorLog";
 import { COLLECTION_NAMES, COLLECTION_SCHEMAS, FORMAT_VERSION } from "@/domain/records/collections";
 import type { VersionedRecord } from "@/domain/records/record";
-import { settingsSchema } from "@/domain/settings/settings";
+import { pickValidSettings, settingsSchema } from "@/domain/settings/settings";
 import { syncStateSchema } from "@/domain/sync/syncState";
 import type { KeyValueStorage } from "@/services/AppServices";
 import { DOCUMENT_KEYS, getCollectionKeyPrefix, VERSION_KEY } from "@/store/persistence/storageKeys";
@@ -22,7 +22,7 @@ export class NewerFormatError extends Error {
 export interface DamagedEntry {
   key: string;
   value: string;
-  /** null when the value as a whole cannot be parsed. */
+  /** null unless the value is a list of records. */
   invalidRecordCount: number | null;
 }
 
@@ -67,12 +67,18 @@ function parseBucket(
 export async function readStorage(storage: KeyValueStorage): Promise<StorageContents> {
   const damagedEntries: DamagedEntry[] = [];
 
-  async function readDocument<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
+  async function readDocument<Value>(
+    key: string,
+    schema: z.ZodType<Value>,
+    pickValidPart?: (json: unknown) => Value,
+  ): Promise<Value | undefined> {
     const [[, value] = []] = await readEntries(storage, [key]);
     if (value === undefined) return undefined;
-    const result = schema.safeParse(parseJson(value));
-    if (!result.success) damagedEntries.push({ key, value, invalidRecordCount: null });
-    return result.data;
+    const json = parseJson(value);
+    const result = schema.safeParse(json);
+    if (result.success) return result.data;
+    damagedEntries.push({ key, value, invalidRecordCount: null });
+    return pickValidPart?.(json);
   }
 
   const version = await readDocument(VERSION_KEY, z.int().positive());
@@ -94,7 +100,7 @@ export async function readStorage(storage: KeyValueStorage): Promise<StorageCont
 
   const data: StoredData = {
     records,
-    settings: await readDocument(DOCUMENT_KEYS.settings, settingsSchema.partial()),
+    settings: await readDocument(DOCUMENT_KEYS.settings, settingsSchema.partial(), pickValidSettings),
     sync: await readDocument(DOCUMENT_KEYS.sync, syncStateSchema),
     errorLog: await readDocument(DOCUMENT_KEYS.errorLog, z.array(errorLogEntrySchema)),
   };
