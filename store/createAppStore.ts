@@ -3,7 +3,10 @@ import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/t
 import { toLocalDate } from "@/domain/dates/localDate";
 import { createDefaultSettings } from "@/domain/settings/settings";
 import type { AppServices } from "@/services/AppServices";
-import { addNotificationListener } from "@/store/notifications/notificationListener";
+import {
+  addNotificationListener,
+  addNotificationOfferListener,
+} from "@/store/notifications/notificationListener";
 import { createPersistence } from "@/store/persistence/createPersistence";
 import { addPersistenceListener } from "@/store/persistence/persistenceListener";
 import { rootReducer } from "@/store/rootReducer";
@@ -17,6 +20,8 @@ export function createAppStore(services: AppServices): AppStore {
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreServices>({ extra });
   addPersistenceListener(listeners.startListening);
   addNotificationListener(listeners.startListening);
+  // Added after the persistence listener, because it waits for the write that the same action queues.
+  addNotificationOfferListener(listeners.startListening);
 
   return configureStore({
     reducer: rootReducer,

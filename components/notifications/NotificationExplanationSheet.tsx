@@ -16,7 +16,7 @@ import {
 
 const REASON_KINDS = ["digest", "presoakReminder", "harvestSoon"] as const;
 
-/** Mounted once for the whole app. `offerNotificationsAfterSave` opens it. */
+/** Mounted once for the whole app. `addNotificationOfferListener` opens it. */
 export function NotificationExplanationSheet(): ReactElement | null {
   const { t } = useTranslation(["notifications", "common"]);
   const dispatch = useAppDispatch();

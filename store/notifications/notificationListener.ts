@@ -1,6 +1,9 @@
 import { logError } from "@/store/errors/logError";
 import { permissionsRead } from "@/store/notifications/notificationsSlice";
+import { offerNotificationsAfterSave } from "@/store/notifications/permissionThunks";
 import { rebuildNotifications } from "@/store/notifications/rebuildNotifications";
+import { selectOpenPlantings } from "@/store/plantings/plantingSelectors";
+import { dataChanged } from "@/store/records/recordActions";
 import type { StartListening } from "@/store/storeTypes";
 
 const PLAN_INPUT_NAMES = ["plantings", "customVarieties", "settings", "today", "storageStatus"] as const;
@@ -28,5 +31,17 @@ export function addNotificationListener(startListening: StartListening): void {
       }
       isRunning = false;
     },
+  });
+}
+
+/** Offers notifications when a save, an import, a restore or a sync adds plantings and some are open. */
+export function addNotificationOfferListener(startListening: StartListening): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      dataChanged.match(action) &&
+      !state.settings.hasAnsweredNotificationPrompt &&
+      state.plantings.size > previousState.plantings.size &&
+      selectOpenPlantings(state).length > 0,
+    effect: (_action, { dispatch }) => dispatch(offerNotificationsAfterSave()),
   });
 }

@@ -25,7 +25,7 @@ export function refreshNotificationPermissions(): AppThunk<Promise<void>> {
   };
 }
 
-/** Dispatch after saving a planting. Once it is stored, opens the explanation unless it was answered. */
+/** Once every change is stored, opens the explanation unless it was answered. */
 export function offerNotificationsAfterSave(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (!(await dispatch(flushStorage()))) return;

@@ -4,11 +4,7 @@ import { createAppStore } from "@/store/createAppStore";
 import { checkRemindedPresoaks } from "@/store/notifications/checkRemindedPresoaks";
 import { selectIsExplanationOpen, selectPermissionStatus } from "@/store/notifications/notificationSelectors";
 import { createNotificationRecord } from "@/store/notifications/notificationText";
-import {
-  offerNotificationsAfterSave,
-  requestExactAlarms,
-  requestNotificationPermission,
-} from "@/store/notifications/permissionThunks";
+import { requestExactAlarms, requestNotificationPermission } from "@/store/notifications/permissionThunks";
 import { selectNotificationPlan } from "@/store/notifications/rebuildNotifications";
 import { checkEvents, editPlantings } from "@/store/plantings/editPlantings";
 import { dataChanged } from "@/store/records/recordActions";
@@ -189,12 +185,26 @@ describe("permission", () => {
     expect([notifier.promptCount, selectIsExplanationOpen(store.getState())]).toEqual([0, false]);
   });
 
+  test.each([
+    ["is explained when a sync or a restore adds an open planting", SUNFLOWER, true],
+    [
+      "is not explained when a sync or a restore adds only a tombstone",
+      { ...SUNFLOWER, deleted: true },
+      false,
+    ],
+  ])("%s", async (_name, planting, expectedIsOpen) => {
+    const { store } = await startWithPlantings([], { isGranted: false });
+    store.dispatch(dataChanged({ put: { plantings: [planting] } }));
+    await waitForRebuilds();
+    expect(selectIsExplanationOpen(store.getState())).toBe(expectedIsOpen);
+  });
+
   test("is not explained while the planting is not stored", async () => {
     const { store, services } = await startStore(createFakeServices({ now: TEST_NOW }));
     jest.spyOn(services.storage, "multiSet").mockRejectedValue(new Error("Disk full"));
     store.dispatch(saveRecords({ plantings: [SUNFLOWER] }));
 
-    await store.dispatch(offerNotificationsAfterSave());
+    await waitForRebuilds();
 
     expect(selectIsExplanationOpen(store.getState())).toBe(false);
   });
@@ -202,7 +212,8 @@ describe("permission", () => {
   test("is explained only until the explanation is answered", async () => {
     const { store } = await startWithPlantings([SUNFLOWER], { isGranted: false });
     store.dispatch(settingsChanged({ hasAnsweredNotificationPrompt: true }));
-    await store.dispatch(offerNotificationsAfterSave());
+    store.dispatch(saveRecords({ plantings: [buildPlanting({ id: "second" })] }));
+    await waitForRebuilds();
     expect(selectIsExplanationOpen(store.getState())).toBe(false);
   });
 
