@@ -5,6 +5,7 @@ import { BackupMenu } from "@/components/backup/BackupMenu";
 import { RestorePreviewView } from "@/components/backup/RestorePreviewView";
 import { RestoreResult } from "@/components/backup/RestoreResult";
 import { useToast } from "@/components/common/useToast";
+import { useGuardedTask } from "@/components/hooks/useGuardedTask";
 import { useServices } from "@/components/hooks/useServices";
 import { useAppDispatch } from "@/components/hooks/useStore";
 import type { Backup } from "@/domain/backup/backupFile";
@@ -16,7 +17,7 @@ import {
   type RestoreReceipt,
   undoRestore,
 } from "@/store/backup/restoreThunks";
-import { offerNotificationsAfterSave } from "@/store/notifications/permissionThunks";
+import { flushStorage } from "@/store/persistence/flushStorage";
 
 type Step =
   | { name: "menu" }
@@ -28,12 +29,14 @@ export default function BackupScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const { showToast } = useToast();
+  const { isRunning, runTask } = useGuardedTask();
   const [step, setStep] = useState<Step>({ name: "menu" });
 
-  function confirmRestore(backup: Backup, choices: RestoreChoices): void {
-    setStep({ name: "result", receipt: dispatch(restoreBackup(backup, choices)) });
-    haptics.playSuccess();
-    void dispatch(offerNotificationsAfterSave());
+  async function confirmRestore(backup: Backup, choices: RestoreChoices): Promise<void> {
+    const receipt = dispatch(restoreBackup(backup, choices));
+    if (await dispatch(flushStorage())) haptics.playSuccess();
+    else haptics.playWarning();
+    setStep({ name: "result", receipt });
   }
 
   function reverseRestore(receipt: RestoreReceipt): void {
@@ -53,7 +56,13 @@ export default function BackupScreen(): ReactElement {
       return (
         <RestorePreviewView
           preview={step.preview}
-          onConfirm={(choices) => confirmRestore(step.preview.backup, choices)}
+          isRestoring={isRunning}
+          onConfirm={(choices) =>
+            runTask(() => confirmRestore(step.preview.backup, choices), {
+              context: "Restoring a backup",
+              failureMessage: t("restoreFailed"),
+            })
+          }
         />
       );
     case "result":

@@ -18,10 +18,15 @@ import type { RestoreChoices, RestorePreview } from "@/store/backup/restoreThunk
 
 interface RestorePreviewViewProps {
   preview: RestorePreview;
+  isRestoring: boolean;
   onConfirm: (choices: RestoreChoices) => void;
 }
 
-export function RestorePreviewView({ preview, onConfirm }: RestorePreviewViewProps): ReactElement {
+export function RestorePreviewView({
+  preview,
+  isRestoring,
+  onConfirm,
+}: RestorePreviewViewProps): ReactElement {
   const { t } = useTranslation("backup");
   const { formatDateWithYear } = useFormatters();
   const [restoresSettings, setRestoresSettings] = useState(preview.isAppEmpty);
@@ -77,6 +82,7 @@ export function RestorePreviewView({ preview, onConfirm }: RestorePreviewViewPro
       footer={
         <Button
           label={t("preview.confirm")}
+          isLoading={isRestoring}
           onPress={() => onConfirm({ broughtBackKeys, restoresSettings })}
         />
       }

@@ -6,9 +6,11 @@ import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { Header } from "@/components/common/Header";
 import { Screen } from "@/components/common/Screen";
+import { useAppSelector } from "@/components/hooks/useStore";
 import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import { useAppNavigation } from "@/components/navigation/routes";
 import type { RestoreReceipt } from "@/store/backup/restoreThunks";
+import { selectStorageStatus } from "@/store/persistence/storageStatusSlice";
 
 export function RestoreResult({
   receipt,
@@ -19,6 +21,7 @@ export function RestoreResult({
 }): ReactElement {
   const { t } = useTranslation("backup");
   const navigation = useAppNavigation();
+  const { hasWriteFailed } = useAppSelector(selectStorageStatus);
   const restoredCount = receipt.writes.filter((entry) => entry.outcome !== "tombstone").length;
   return (
     <Screen
@@ -27,9 +30,9 @@ export function RestoreResult({
     >
       <View className="grow justify-center">
         <EmptyState
-          illustration={<SpotIllustration name="done" />}
-          title={t("done.title")}
-          message={t("done.message", { count: restoredCount })}
+          illustration={<SpotIllustration name={hasWriteFailed ? "warning" : "done"} />}
+          title={t(hasWriteFailed ? "unsaved.title" : "done.title")}
+          message={hasWriteFailed ? t("unsaved.message") : t("done.message", { count: restoredCount })}
           action={{ label: t("done.undo"), icon: "undo", variant: "text", onPress: onUndo }}
         />
       </View>

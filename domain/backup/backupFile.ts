@@ -3,15 +3,24 @@ import { z } from "zod";
 import { type ErrorLogEntry, errorLogEntrySchema } from "@/domain/errors/errorLog";
 import { FORMAT_VERSION, type UserRecordLists } from "@/domain/records/collections";
 import { dateTimeSchema } from "@/domain/records/record";
-import { type Settings, settingsSchema } from "@/domain/settings/settings";
+import { pickValidSettings, type Settings, settingsSchema } from "@/domain/settings/settings";
 
 export const MAX_BACKUP_BYTE_COUNT = 50_000_000;
 
 const FILE_KIND = "traylight-backup";
 
+/** The answer to the notification prompt belongs to the phone: a new one has to ask again. */
+const backupSettingsSchema = settingsSchema.omit({ hasAnsweredNotificationPrompt: true }).partial();
+
+export type BackupSettings = z.infer<typeof backupSettingsSchema>;
+
+export function pickBackupSettings(settings: Settings): BackupSettings {
+  return backupSettingsSchema.parse(pickValidSettings(settings));
+}
+
 export interface Backup {
   createdAt: string;
-  settings: Partial<Settings>;
+  settings: BackupSettings;
   errorLog: ErrorLogEntry[];
   /** Includes tombstones. */
   records: UserRecordLists;
@@ -33,13 +42,14 @@ export function serializeBackup(backup: Backup): string {
   return JSON.stringify({ kind: FILE_KIND, formatVersion: FORMAT_VERSION, ...backup });
 }
 
-const headerSchema = z.object({ kind: z.literal(FILE_KIND), formatVersion: z.int().positive() });
+const kindSchema = z.object({ kind: z.literal(FILE_KIND) });
+const versionSchema = z.object({ formatVersion: z.int().positive() });
 
 const recordListSchema = z.array(z.unknown());
 
 const envelopeSchema = z.object({
   createdAt: dateTimeSchema,
-  settings: settingsSchema.partial(),
+  settings: backupSettingsSchema,
   errorLog: z.array(errorLogEntrySchema),
   records: z.object({
     plantings: recordListSchema,
@@ -67,17 +77,15 @@ export function parseBackupValue<Value>(
 
 /** Throws BackupError. */
 export function parseBackupEnvelope(bytes: Uint8Array): BackupEnvelope {
-  let text = "";
   let json: unknown;
   try {
     // `fatal` refuses a file that an editor re-encoded, instead of corrupting its accented letters.
-    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-    json = JSON.parse(text);
+    json = JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
   } catch {
-    throw new BackupError(text.includes(FILE_KIND) ? "damaged" : "notBackup");
+    throw new BackupError(new TextDecoder().decode(bytes).includes(FILE_KIND) ? "damaged" : "notBackup");
   }
-  const header = headerSchema.safeParse(json);
-  if (!header.success) throw new BackupError("notBackup");
-  if (header.data.formatVersion > FORMAT_VERSION) throw new BackupError("newerVersion");
+  if (!kindSchema.safeParse(json).success) throw new BackupError("notBackup");
+  if (parseBackupValue(versionSchema, json).formatVersion > FORMAT_VERSION)
+    throw new BackupError("newerVersion");
   return parseBackupValue(envelopeSchema, json);
 }

@@ -4,6 +4,7 @@ import {
   MAX_BACKUP_BYTE_COUNT,
   parseBackupEnvelope,
   parseBackupValue,
+  pickBackupSettings,
   serializeBackup,
 } from "@/domain/backup/backupFile";
 import { sumBy } from "@/domain/numbers/arithmetic";
@@ -19,11 +20,9 @@ import type { AppThunk } from "@/store/storeTypes";
 export function shareBackup(): AppThunk<Promise<void>> {
   return (_dispatch, getState, { clock, files }) => {
     const state = getState();
-    // The notification prompt belongs to the phone: a new one has to ask again.
-    const { hasAnsweredNotificationPrompt, ...settings } = state.settings;
     const text = serializeBackup({
       createdAt: clock.getNow().toISOString(),
-      settings,
+      settings: pickBackupSettings(state.settings),
       errorLog: state.errorLog,
       records: Object.fromEntries(USER_COLLECTION_NAMES.map((name) => [name, [...state[name].values()]])),
     });

@@ -1,7 +1,6 @@
-import type { Backup } from "@/domain/backup/backupFile";
+import { type Backup, type BackupSettings, pickBackupSettings } from "@/domain/backup/backupFile";
 import { listRestoreWrites, planRestore, type RestoreEntry } from "@/domain/backup/restorePlan";
 import { groupByCollection, USER_COLLECTION_NAMES } from "@/domain/records/collections";
-import type { Settings } from "@/domain/settings/settings";
 import { dataChanged } from "@/store/records/recordActions";
 import { selectUnchangedEntries, undoChange } from "@/store/records/recordThunks";
 import type { AppThunk } from "@/store/storeTypes";
@@ -20,7 +19,7 @@ export interface RestoreChoices {
 
 export interface RestoreReceipt {
   writes: RestoreEntry[];
-  previousSettings: Settings | undefined;
+  previousSettings: BackupSettings | undefined;
 }
 
 export function previewRestore(backup: Backup): AppThunk<RestorePreview> {
@@ -47,7 +46,7 @@ export function restoreBackup(
         sync: { since: null },
       }),
     );
-    return { writes, previousSettings: restoresSettings ? state.settings : undefined };
+    return { writes, previousSettings: restoresSettings ? pickBackupSettings(state.settings) : undefined };
   };
 }
 

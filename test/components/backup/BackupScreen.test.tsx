@@ -46,6 +46,15 @@ test("restores, and undoes the restore", async () => {
   expect(selectAllPlantings(store.getState())).toEqual([]);
 });
 
+test("does not report a restore as done while it is not stored", async () => {
+  const { services, user } = await pickFile(await createBackupText());
+  services.storage.failWrites = true;
+
+  await user.press(screen.getByRole("button", { name: "Restore" }));
+
+  expect(screen.getByText("The restore isn't saved yet")).toBeOnTheScreen();
+});
+
 test("brings back a deleted planting that the grower checks", async () => {
   const tombstone = buildPlanting({ deleted: true, updatedAt: "2026-08-30T00:00:00.000Z" });
   const { store, user } = await pickFile(await createBackupText(), [tombstone]);

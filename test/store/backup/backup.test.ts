@@ -8,9 +8,11 @@ import { previewRestore, restoreBackup, undoRestore } from "@/store/backup/resto
 import { logError } from "@/store/errors/logError";
 import { flushStorage } from "@/store/persistence/flushStorage";
 import { dataChanged } from "@/store/records/recordActions";
+import { settingsChanged } from "@/store/settings/settingsSlice";
 import { plantingArbitrary } from "@/test/support/arbitraries";
 import { buildCustomVariety, buildPlanting } from "@/test/support/builders";
 import { createTestStore } from "@/test/support/createTestStore";
+import { createSyncedPhone, getDesktopPlanting } from "@/test/support/syncFixtures";
 
 const EARLIER = "2026-08-01T00:00:00.000Z";
 const LATER = "2026-08-20T00:00:00.000Z";
@@ -116,6 +118,43 @@ describe("a planting that was deleted since the backup", () => {
   });
 });
 
+describe("a planting whose deletion has synced", () => {
+  async function prepare() {
+    const phone = await createSyncedPhone();
+    const backup = await readText(await exportText(phone));
+    phone.editPlanting({ deleted: true });
+    await phone.sync();
+    return { phone, receipt: restore(phone.store, backup, ["plantings:planting-1"]) };
+  }
+
+  const listDeletedFlags = (phone) => [
+    phone.getPlanting().deleted,
+    getDesktopPlanting(phone.desktop).deleted,
+  ];
+
+  test("stays on both devices after the next sync once it is brought back", async () => {
+    const { phone } = await prepare();
+    await phone.sync();
+    expect(listDeletedFlags(phone)).toEqual([false, false]);
+  });
+
+  test("is deleted on both devices again when the restore is undone after a sync", async () => {
+    const { phone, receipt } = await prepare();
+    await phone.sync();
+    phone.store.dispatch(undoRestore(receipt));
+    await phone.sync();
+    expect(listDeletedFlags(phone)).toEqual([true, true]);
+  });
+});
+
+test("undo keeps an answer to the notification prompt that followed the restore", async () => {
+  const { store } = await createTestStore();
+  const receipt = restore(store, await createBackup());
+  store.dispatch(settingsChanged({ hasAnsweredNotificationPrompt: true }));
+  store.dispatch(undoRestore(receipt));
+  expect(store.getState().settings.hasAnsweredNotificationPrompt).toBe(true);
+});
+
 test("restoring resets since", async () => {
   const { store } = await createTestStore();
   store.dispatch(dataChanged({ sync: { since: LATER } }));
@@ -177,6 +216,8 @@ describe("reading a file", () => {
     ["other JSON", () => '{"plantings":[]}', "notBackup"],
     ["an empty file", () => "", "notBackup"],
     ["a truncated backup", () => text.slice(0, -40), "damaged"],
+    ["a backup saved as Latin-1", () => Buffer.from(text.replace("Radish", "Rädish"), "latin1"), "damaged"],
+    ["a version that is text", () => text.replace('"formatVersion":1', '"formatVersion":"1"'), "damaged"],
     ["a newer version", () => text.replace('"formatVersion":1', '"formatVersion":2'), "newerVersion"],
   ])("refuses %s", async (_name, getText, refusal) => {
     await expect(readText(getText())).rejects.toMatchObject({ refusal });
