@@ -12,6 +12,7 @@ import { NotificationExplanationSheet } from "@/components/notifications/Notific
 import { RecoveryScreen } from "@/components/storage/RecoveryScreen";
 import { WriteFailureNotice } from "@/components/storage/WriteFailureNotice";
 import { FONT_MAP } from "@/components/theme/fonts";
+import { useAppearance } from "@/components/theme/useAppearance";
 import { logError } from "@/store/errors/logError";
 import { selectStorageStatus } from "@/store/persistence/storageStatusSlice";
 import { startApp } from "@/store/startApp";
@@ -20,6 +21,7 @@ import { startApp } from "@/store/startApp";
 export function AppContent({ navigationRef }: { navigationRef?: NavigationRef }): ReactElement | null {
   const dispatch = useAppDispatch();
   const { lifecycle } = useServices();
+  const { isDark } = useAppearance();
   const ownNavigationRef = useNavigationContainerRef<StackParams>();
   const { isLoaded, loadProblem } = useAppSelector(selectStorageStatus);
   const [areFontsLoaded, fontError] = useFonts(FONT_MAP);
@@ -34,6 +36,10 @@ export function AppContent({ navigationRef }: { navigationRef?: NavigationRef })
   useEffect(() => {
     if (isReady) lifecycle.hideSplashScreen();
   }, [isReady, lifecycle]);
+
+  useEffect(() => {
+    lifecycle.setNativeColorScheme(isDark ? "dark" : "light");
+  }, [isDark, lifecycle]);
 
   if (!isReady) return null;
   return (

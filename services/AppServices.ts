@@ -41,6 +41,8 @@ export interface Lifecycle {
   /** Calls `listener` for each uncaught error and each unhandled promise rejection. */
   addUncaughtErrorListener: (listener: (error: unknown) => void) => Unsubscribe;
   hideSplashScreen: () => void;
+  /** Applies to what the OS draws for the app: date dialogs, share sheets and Android's navigation bar. */
+  setNativeColorScheme: (colorScheme: "light" | "dark") => void;
 }
 
 export interface TextFile {

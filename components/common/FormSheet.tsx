@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 
-import { ConfirmDialog } from "@/components/common/ConfirmDialog";
+import { DiscardChangesDialog } from "@/components/common/DiscardChangesDialog";
 import { Sheet, type SheetProps } from "@/components/common/Sheet";
+import { useLeaveConfirmation } from "@/components/common/useLeaveConfirmation";
 
 /** A sheet that is open while it is mounted, and asks before closing while `isDirty` is true. */
 export function FormSheet({
@@ -10,8 +10,9 @@ export function FormSheet({
   onClose,
   ...sheetProps
 }: Omit<SheetProps, "isOpen"> & { isDirty: boolean }): ReactElement {
-  const { t } = useTranslation("common");
   const [isConfirming, setIsConfirming] = useState(false);
+  // A notification can remove the screen below the sheet.
+  const { leaveDialog } = useLeaveConfirmation(isDirty);
   return (
     <>
       <Sheet
@@ -22,18 +23,14 @@ export function FormSheet({
           else onClose();
         }}
       />
-      <ConfirmDialog
+      <DiscardChangesDialog
         isOpen={isConfirming}
-        isDestructive
-        title={t("leave.title")}
-        message={t("leave.message")}
-        confirmLabel={t("leave.confirm")}
-        cancelLabel={t("leave.cancel")}
         onConfirm={onClose}
         onClose={() => {
           setIsConfirming(false);
         }}
       />
+      {leaveDialog}
     </>
   );
 }

@@ -1,14 +1,15 @@
 import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from "react";
-import { Keyboard, Modal, Platform, Pressable, View } from "react-native";
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 
+import { useHasScreenLostFocus } from "@/components/common/useHasScreenLostFocus";
 import { ThemeScope } from "@/components/theme/ThemeScope";
 
 const SLIDE_DISTANCE = 40;
-const SLIDE_DURATION_MS = 160;
+const ENTRANCE_DURATION_MS = 200;
 
 interface OverlayProps {
   /** The accessible name. */
@@ -20,18 +21,22 @@ interface OverlayProps {
 }
 
 /**
- * Draws `children` over a scrim while it is mounted. iOS cannot present a Modal (or a share sheet) while
- * another Modal is open or dismissing, so there it is a window-level view, which needs no presentation.
+ * iOS cannot present a Modal (or a share sheet) while another Modal is open or dismissing, so there the
+ * layer is a window-level view, which needs no presentation.
  */
-export function Overlay({ label, onClose, className, children }: OverlayProps): ReactElement {
+function OverlayLayer({ label, onClose, className, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const translateY = useSharedValue(SLIDE_DISTANCE);
-  const slideStyle = useAnimatedStyle(() => ({ flex: 1, transform: [{ translateY: translateY.get() }] }));
+  const progress = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    flex: 1,
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
 
   // withTiming jumps to its end value when the system asks for reduced motion.
   useEffect(() => {
-    translateY.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
-  }, [translateY]);
+    progress.set(withTiming(1, { duration: ENTRANCE_DURATION_MS, easing: Easing.out(Easing.cubic) }));
+  }, [progress]);
 
   // A layout effect runs before an input inside the overlay takes focus natively.
   useLayoutEffect(() => {
@@ -41,8 +46,11 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
   // A browser mounts a Modal outside the root's CSS variables, hence the second ThemeScope.
   const content = (
     <ThemeScope>
-      <View className="absolute inset-0 bg-scrim/60" />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+        <View className="flex-1 bg-scrim/60" />
+      </Animated.View>
+      {/* The keyboard covers the bottom inset that the content already leaves free. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
         <Animated.View style={slideStyle}>
           <View
             onAccessibilityEscape={onClose}
@@ -70,4 +78,12 @@ export function Overlay({ label, onClose, className, children }: OverlayProps): 
       {content}
     </Modal>
   );
+}
+
+/**
+ * Draws `children` over a scrim while it is mounted. When a notification opens another screen, it is
+ * hidden until its own screen returns, because it would otherwise cover the new one.
+ */
+export function Overlay(props: OverlayProps): ReactElement | null {
+  return useHasScreenLostFocus() ? null : <OverlayLayer {...props} />;
 }

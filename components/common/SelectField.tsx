@@ -39,6 +39,7 @@ export function SelectField<Value extends string | number>({
     : [{ value: PLACEHOLDER_VALUE, label: placeholderLabel }, ...options];
   const isWheel = Platform.OS === "ios";
   // Android's items inherit neither the font nor the colors of the picker, and apply fontScale themselves.
+  // An item's `fontFamily` prop would replace the font of its style, and it finds only system fonts.
   const dropdownStyle = {
     fontFamily,
     fontSize: fontSize / fontScale,
@@ -65,7 +66,6 @@ export function SelectField<Value extends string | number>({
           value={String(item.value)}
           label={item.label}
           color={color}
-          fontFamily={fontFamily}
           style={isWheel ? undefined : dropdownStyle}
         />
       ))}

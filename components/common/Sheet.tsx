@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/common/AppText";
 import { IconButton } from "@/components/common/IconButton";
 import { Overlay } from "@/components/common/Overlay";
+import { SheetScrollView } from "@/components/common/SheetScrollView";
 
 export interface SheetProps {
   isOpen: boolean;
@@ -46,13 +47,7 @@ export function Sheet({
         {isFullHeight ? (
           <View className="flex-1 gap-3 px-5 pt-1">{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-            contentContainerClassName="gap-3 px-5 pb-4 pt-1"
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
         )}
         {footer ? <View className="gap-2 px-5 pb-3 pt-2">{footer}</View> : null}
       </View>

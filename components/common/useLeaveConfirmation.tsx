@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useRef, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
-import { ConfirmDialog } from "@/components/common/ConfirmDialog";
+import { DiscardChangesDialog } from "@/components/common/DiscardChangesDialog";
 
 interface LeaveConfirmation {
   /** Render this anywhere in the screen. */
@@ -13,7 +12,6 @@ interface LeaveConfirmation {
 
 /** Asks before the screen is removed (header back, Android back, swipe) while `isDirty` is true. */
 export function useLeaveConfirmation(isDirty: boolean): LeaveConfirmation {
-  const { t } = useTranslation("common");
   const navigation = useNavigation();
   const isLeaveAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -28,13 +26,8 @@ export function useLeaveConfirmation(isDirty: boolean): LeaveConfirmation {
       isLeaveAllowed.current = true;
     },
     leaveDialog: (
-      <ConfirmDialog
+      <DiscardChangesDialog
         isOpen={blockedAction !== null}
-        isDestructive
-        title={t("leave.title")}
-        message={t("leave.message")}
-        confirmLabel={t("leave.confirm")}
-        cancelLabel={t("leave.cancel")}
         onConfirm={() => {
           if (blockedAction) navigation.dispatch(blockedAction);
         }}

@@ -1,4 +1,5 @@
-import type { NavigationContainerRefWithCurrent } from "@react-navigation/native";
+import { type NavigationContainerRefWithCurrent, StackActions } from "@react-navigation/native";
+import isDeepEqual from "fast-deep-equal";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
@@ -10,6 +11,16 @@ import type { StackParams } from "@/components/navigation/routes";
 import { checkRemindedPresoaks } from "@/store/notifications/checkRemindedPresoaks";
 import { selectTargetPlantingId } from "@/store/notifications/notificationSelectors";
 import type { RootState } from "@/store/storeTypes";
+
+/** `navigate` would reuse another planting's screen, and discard a form that is open on it. */
+function openPlanting(
+  navigationRef: NavigationContainerRefWithCurrent<StackParams>,
+  plantingId: string,
+): void {
+  const route = navigationRef.getCurrentRoute();
+  const isShown = route?.name === "PlantingDetail" && isDeepEqual(route.params, { plantingId });
+  if (!isShown) navigationRef.dispatch(StackActions.push("PlantingDetail", { plantingId }));
+}
 
 /** Subscribes only once `isNavigationReady`, because the response that launched the app arrives at once. */
 export function useNotificationResponses(
@@ -32,7 +43,7 @@ export function useNotificationResponses(
       const plantingId = selectTargetPlantingId(store.getState(), target);
       if (plantingId === undefined)
         navigationRef.navigate("Tabs", { screen: "Calendar", params: { date: target.date } }, { pop: true });
-      else navigationRef.navigate("PlantingDetail", { plantingId });
+      else openPlanting(navigationRef, plantingId);
     });
   }, [dispatch, isNavigationReady, navigationRef, notifier, showUndoToast, store, t]);
 }

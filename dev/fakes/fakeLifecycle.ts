@@ -3,6 +3,7 @@ import { createEmitter } from "@/services/createEmitter";
 
 export interface FakeLifecycle extends Lifecycle {
   isSplashScreenVisible: boolean;
+  nativeColorScheme: "light" | "dark" | null;
   emitForeground: () => void;
   emitUncaughtError: (error: unknown) => void;
 }
@@ -12,12 +13,16 @@ export function createFakeLifecycle(): FakeLifecycle {
   const errorEmitter = createEmitter<unknown>();
   const lifecycle: FakeLifecycle = {
     isSplashScreenVisible: true,
+    nativeColorScheme: null,
     addForegroundListener: foregroundEmitter.addListener,
     addUncaughtErrorListener: errorEmitter.addListener,
     emitForeground: foregroundEmitter.emit,
     emitUncaughtError: errorEmitter.emit,
     hideSplashScreen: () => {
       lifecycle.isSplashScreenVisible = false;
+    },
+    setNativeColorScheme: (colorScheme) => {
+      lifecycle.nativeColorScheme = colorScheme;
     },
   };
   return lifecycle;

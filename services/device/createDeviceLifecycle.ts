@@ -1,5 +1,5 @@
 import * as SplashScreen from "expo-splash-screen";
-import { AppState } from "react-native";
+import { Appearance, AppState } from "react-native";
 
 import type { Lifecycle } from "@/services/AppServices";
 import { createEmitter } from "@/services/createEmitter";
@@ -54,5 +54,8 @@ export function createDeviceLifecycle(): Lifecycle {
     },
     addUncaughtErrorListener: errorEmitter.addListener,
     hideSplashScreen: SplashScreen.hide,
+    setNativeColorScheme: (colorScheme) => {
+      Appearance.setColorScheme(colorScheme);
+    },
   };
 }

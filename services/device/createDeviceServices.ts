@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { Appearance, Linking } from "react-native";
+import { openSettings, openURL } from "expo-linking";
+import { Appearance } from "react-native";
 
 import type { AppServices, Clock } from "@/services/AppServices";
 import { createDeviceLifecycle } from "@/services/device/createDeviceLifecycle";
@@ -41,9 +42,9 @@ export function createDeviceServices(): AppServices {
     printer: devicePrinter,
     links: {
       openUrl: async (url) => {
-        await Linking.openURL(url);
+        await openURL(url);
       },
-      openSystemSettings: () => Linking.openSettings(),
+      openSystemSettings: openSettings,
     },
     network: deviceNetwork,
     haptics: {

@@ -60,6 +60,11 @@ describe("Appearance", () => {
     expect(screen.getByRole("radio", { name: "Dark" })).toBeChecked();
   });
 
+  test("gives the system's dialogs the color scheme of the theme", async () => {
+    const { services } = await renderApp({ settings: { theme: "contrast" } });
+    expect(services.lifecycle.nativeColorScheme).toBe("dark");
+  });
+
   test("resizes only the sample during a drag, and saves on release", async () => {
     const { navigate, store } = await renderWithReminders({ plantings: [] });
     await navigate("Appearance");
@@ -149,6 +154,28 @@ describe("a notification response", () => {
       name: "PlantingDetail",
       params: { plantingId: SUNFLOWER.id },
     });
+  });
+
+  test("hides an open sheet until its screen returns", async () => {
+    const { navigate, press, respondToReminder } = await renderWithReminders();
+    await navigate("Tabs", { screen: "Settings" });
+    await press("button", /Weight unit/);
+
+    await respondToReminder("harvestSoon", "open");
+    expect(screen.queryByText("Ounces", { includeHiddenElements: true })).toBeNull();
+
+    await press("button", "Back");
+    expect(screen.getByText("Ounces")).toBeOnTheScreen();
+  });
+
+  test("keeps another planting's screen below the one that it opens", async () => {
+    const { navigate, navigationRef, respondToReminder } = await renderWithReminders();
+    await navigate("PlantingDetail", { plantingId: "other" });
+
+    await respondToReminder("harvestSoon", "open");
+
+    const plantingIds = navigationRef.getRootState().routes.map(({ params }) => params?.plantingId);
+    expect(plantingIds).toEqual([undefined, "other", SUNFLOWER.id]);
   });
 
   test("with Done checks every reminded presoak", async () => {
