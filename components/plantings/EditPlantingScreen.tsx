@@ -24,8 +24,9 @@ import {
 import type { Planting } from "@/domain/plantings/planting";
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectPlantingById } from "@/store/plantings/plantingSelectors";
-import { savePlantingEdit, saveSeriesEdit } from "@/store/plantings/savePlantingEdit";
+import { savePlantingEdit } from "@/store/plantings/savePlantingEdit";
 import { selectLaterSeriesPlantings } from "@/store/series/seriesSelectors";
+import { editSeriesFrom } from "@/store/series/seriesThunks";
 
 function EditPlantingForm({ planting }: { planting: Planting }): ReactElement {
   const { t } = useTranslation(["plantings", "common"]);
@@ -94,7 +95,7 @@ function EditPlantingForm({ planting }: { planting: Planting }): ReactElement {
               label: t("edit.thisAndLater"),
               variant: "secondary",
               onPress: () => {
-                saveEdit(seriesEdit, saveSeriesEdit);
+                saveEdit(seriesEdit, editSeriesFrom);
               },
             },
             { label: t("common:cancel"), variant: "text", onPress: closeSeriesDialog },

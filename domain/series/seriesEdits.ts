@@ -1,8 +1,9 @@
+import isDeepEqual from "fast-deep-equal";
+
 import { addDays, compareDates, countDaysBetween, type LocalDate } from "@/domain/dates/localDate";
+import type { PlantingEdit } from "@/domain/plantings/editPlantingForm";
 import { countRemainingTrays } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
-
-export type SeriesFields = Pick<Planting, "plantDate" | "trayCount" | "trayLabel" | "notes">;
 
 /** A past `plantDate` counts as started, because checking steps is optional. */
 function isStarted(planting: Planting, today: LocalDate): boolean {
@@ -32,18 +33,20 @@ export function listLaterSeriesPlantings(
 }
 
 /**
- * Applies to `planting` the difference between `anchor` and `fields`: the same shift in days, and each
+ * Applies to `planting` the difference between `anchor` and `edit`: the same shift in days, and each
  * other field that changed. Returns `planting` itself when no value changes.
  */
-export function applySeriesEdit(planting: Planting, anchor: SeriesFields, fields: SeriesFields): Planting {
-  const getValue = <Name extends keyof SeriesFields>(name: Name): SeriesFields[Name] =>
-    (fields[name] === anchor[name] ? planting : fields)[name];
-  const values: SeriesFields = {
-    plantDate: addDays(planting.plantDate, countDaysBetween(anchor.plantDate, fields.plantDate)),
+export function applySeriesEdit(planting: Planting, anchor: PlantingEdit, edit: PlantingEdit): Planting {
+  const getValue = <Name extends keyof PlantingEdit>(name: Name): PlantingEdit[Name] =>
+    (isDeepEqual(edit[name], anchor[name]) ? planting : edit)[name];
+  const values: PlantingEdit = {
+    plantDate: addDays(planting.plantDate, countDaysBetween(anchor.plantDate, edit.plantDate)),
     trayCount: getValue("trayCount"),
     trayLabel: getValue("trayLabel"),
     notes: getValue("notes"),
+    seedGramsPerTray: getValue("seedGramsPerTray"),
+    seedLot: getValue("seedLot"),
   };
-  const names = Object.keys(values) as (keyof SeriesFields)[];
+  const names = Object.keys(values) as (keyof PlantingEdit)[];
   return names.every((name) => values[name] === planting[name]) ? planting : { ...planting, ...values };
 }

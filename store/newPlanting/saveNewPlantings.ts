@@ -4,12 +4,11 @@ import { getPreferenceChanges } from "@/domain/newPlanting/preferenceChanges";
 import { type ChangeReceipt, saveRecords } from "@/store/records/recordThunks";
 import { selectSettings, selectTrayAreaRatio } from "@/store/settings/settingsSelectors";
 import type { AppThunk } from "@/store/storeTypes";
-import { saveVarietyPreference } from "@/store/varieties/saveVarietyPreference";
 import { selectVarietyById, selectVarietyPreference } from "@/store/varieties/varietySelectors";
 
 /**
  * Saves the plantings that `values` describe, and remembers adjusted days and seed for the variety.
- * `values` must pass `createNewPlantingSchema`. The receipt covers both changes.
+ * `values` must pass `createNewPlantingSchema`. Both are stored, and undone, as one change.
  */
 export function saveNewPlantings(
   values: NewPlantingValues,
@@ -21,14 +20,14 @@ export function saveNewPlantings(
     const { weightUnit } = selectSettings(state);
     const trayAreaRatio = selectTrayAreaRatio(state);
 
+    const now = clock.getNow();
     const plantings = buildPlantings(values, {
       variety,
       trayAreaRatio,
       weightUnit,
-      now: clock.getNow(),
+      now,
       createId,
     });
-    const plantingReceipt = dispatch(saveRecords({ plantings }));
 
     const preference = selectVarietyPreference(state, variety.id);
     const changes = getPreferenceChanges(
@@ -37,8 +36,10 @@ export function saveNewPlantings(
       preference,
       trayAreaRatio,
     );
-    const preferenceReceipt =
-      Object.keys(changes).length > 0 ? dispatch(saveVarietyPreference(variety.id, changes)) : [];
-    return { plantings, receipt: [...plantingReceipt, ...preferenceReceipt] };
+    const varietyPreferences =
+      Object.keys(changes).length > 0
+        ? [{ ...preference, ...changes, id: variety.id, updatedAt: now.toISOString(), deleted: false }]
+        : [];
+    return { plantings, receipt: dispatch(saveRecords({ plantings, varietyPreferences })) };
   };
 }

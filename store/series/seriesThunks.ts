@@ -1,5 +1,6 @@
+import type { PlantingEdit } from "@/domain/plantings/editPlantingForm";
 import type { Planting } from "@/domain/plantings/planting";
-import { applySeriesEdit, type SeriesFields } from "@/domain/series/seriesEdits";
+import { applySeriesEdit } from "@/domain/series/seriesEdits";
 import { editPlantings } from "@/store/plantings/editPlantings";
 import { selectPlantingById } from "@/store/plantings/plantingSelectors";
 import type { ChangeReceipt } from "@/store/records/recordThunks";
@@ -23,7 +24,7 @@ export function deleteSeriesFrom(plantingId: string): AppThunk<ChangeReceipt> {
   return editAnchorAndLater(plantingId, (planting) => ({ ...planting, deleted: true }));
 }
 
-/** Sets `fields` on `plantingId`, and applies the same change to the later plantings that are not started. */
-export function editSeriesFrom(plantingId: string, fields: SeriesFields): AppThunk<ChangeReceipt> {
-  return editAnchorAndLater(plantingId, (planting, anchor) => applySeriesEdit(planting, anchor, fields));
+/** Applies `edit` to `plantingId`, and the same change to the later plantings that are not started. */
+export function editSeriesFrom(plantingId: string, edit: PlantingEdit): AppThunk<ChangeReceipt> {
+  return editAnchorAndLater(plantingId, (planting, anchor) => applySeriesEdit(planting, anchor, edit));
 }

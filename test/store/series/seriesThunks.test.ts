@@ -6,10 +6,16 @@ import { deleteSeriesFrom, editSeriesFrom } from "@/store/series/seriesThunks";
 import { buildPlanting } from "@/test/support/builders";
 import { createTestStore } from "@/test/support/createTestStore";
 
-const UNCHANGED_FIELDS = { plantDate: "2026-09-08", trayCount: 2, trayLabel: "", notes: "" };
+const UNCHANGED_FIELDS = {
+  plantDate: "2026-09-08",
+  trayCount: 2,
+  trayLabel: "",
+  notes: "",
+  seedGramsPerTray: 30,
+};
 
 async function createSeriesStore(thirdOverrides: Partial<Planting> = {}, now?: Date) {
-  const seriesFields = { seriesId: "series-1", trayCount: 2 };
+  const seriesFields = { seriesId: "series-1", trayCount: 2, seedGramsPerTray: 30 };
   const plantings = [
     buildPlanting({ ...seriesFields, id: "first", plantDate: "2026-09-01" }),
     buildPlanting({ ...seriesFields, id: "second", plantDate: "2026-09-08" }),
@@ -58,6 +64,26 @@ test("applies only the changed fields to later plantings", async () => {
   store.dispatch(editSeriesFrom("second", { ...UNCHANGED_FIELDS, trayCount: 5 }));
 
   expect(store.getState().plantings.get("third")).toMatchObject({ trayCount: 5, trayLabel: "Window" });
+});
+
+test("applies a new seed amount and lot to later plantings", async () => {
+  const { store } = await createSeriesStore();
+  const seedFields = {
+    seedGramsPerTray: 45,
+    seedLot: { seedSourceId: "source-1", purchaseId: "purchase-1", lotNumber: "A7" },
+  };
+
+  store.dispatch(editSeriesFrom("second", { ...UNCHANGED_FIELDS, ...seedFields }));
+
+  expect(store.getState().plantings.get("third")).toMatchObject(seedFields);
+});
+
+test("undoes an edit of this and later plantings with one receipt", async () => {
+  const { store, getFieldById } = await createSeriesStore();
+
+  store.dispatch(undoChange(store.dispatch(editSeriesFrom("second", { ...UNCHANGED_FIELDS, trayCount: 5 }))));
+
+  expect(getFieldById("trayCount")).toMatchObject({ second: 2, third: 2 });
 });
 
 test("saves nothing when no field changed", async () => {
