@@ -22,7 +22,7 @@ test("radish planted on 2026-09-01 has events on 09-04, 09-06, 09-09 and 09-13",
     expect(screen.getByRole("radio", { name: dayLabel })).toBeOnTheScreen();
   }
 
-  await user.press(screen.getByRole("button", { name: /Plant and stack, Radish/ }));
+  await user.press(screen.getByRole("button", { name: /^Radish, Plant,/ }));
   await advanceTime();
 
   for (const stepLabel of [

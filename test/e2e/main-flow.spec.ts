@@ -26,7 +26,7 @@ test("plants a tray in three taps, checks a step, harvests it, and finds it afte
 
   await test.step("record the harvest ten days later", async () => {
     await page.evaluate(() => traylightPreview.services.clock.setNow(new Date(2026, 8, 11, 9, 0)));
-    await getButton(page, /Harvest opens, Arugula/).click();
+    await getButton(page, /^Arugula, Harvest,/).click();
     await getButton(page, "Mark harvested").click();
     await page.getByRole("textbox", { name: "Yield" }).fill("180");
     await getButton(page, "Save harvest").click();
@@ -36,7 +36,7 @@ test("plants a tray in three taps, checks a step, harvests it, and finds it afte
   await test.step("find it after a reload", async () => {
     await page.reload();
     await waitForApp(page);
-    await getButton(page, /Plant and stack, Arugula/).click();
+    await getButton(page, /^Arugula, Plant,/).click();
     await expect(page.getByRole("checkbox", { name: "Plant and stack", exact: true })).toBeChecked();
     await expect(page.getByText("180 g").first()).toBeVisible();
     await expect(getButton(page, "Plant again")).toBeVisible();
