@@ -13,6 +13,8 @@ import { getDateParts, type LocalDate } from "@/domain/dates/localDate";
 import { i18n } from "@/i18n/i18n";
 
 const STAGE_TONES: readonly Tone[] = ["presoak", "stack", "blackout", "light", "accent"];
+/** More dots than this are drawn smaller, to keep them apart from the next day's. */
+const MAX_FULL_SIZE_DOT_COUNT = 3;
 
 function listDotTones({ actions, hasPackingList }: GridDay): Tone[] {
   const tones = STAGE_TONES.filter((tone) => actions.some((action) => JOB_APPEARANCE[action].tone === tone));
@@ -48,6 +50,8 @@ export const DayCell = memo(function DayCell({
   const { t } = useTranslation("calendar");
   const { colors, isLargeText } = useAppearance();
   const date = useFormatters().formatLongDate(day.date);
+  const dotTones = listDotTones(day);
+  const hasSmallDots = dotTones.length > MAX_FULL_SIZE_DOT_COUNT;
   const unselectedClass = day.hasOverdueJob ? "bg-danger-muted" : "bg-transparent";
   const unselectedColor = day.hasOverdueJob ? "danger" : "text";
   const label = t("grid.dayLabel", {
@@ -74,11 +78,11 @@ export const DayCell = memo(function DayCell({
           {getDateParts(day.date).day}
         </AppText>
       </View>
-      <View className="h-2 flex-row gap-0.5">
-        {listDotTones(day).map((tone) => (
+      <View className={`h-2 flex-row items-center ${hasSmallDots ? "gap-px" : "gap-0.5"}`}>
+        {dotTones.map((tone) => (
           <View
             key={tone}
-            className="h-[5px] w-[5px] rounded-full"
+            className={`rounded-full ${hasSmallDots ? "h-1 w-1" : "h-[5px] w-[5px]"}`}
             style={{ backgroundColor: colors[TONE_TOKENS[tone].strong] }}
           />
         ))}

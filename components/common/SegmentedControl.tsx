@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => {
               onChange(option.value);
             }}
-            className={`min-h-11 max-w-full items-center justify-center rounded-3xl border px-3 py-1 active:opacity-60 ${isLargeText || options.length > 2 ? "grow" : "flex-1"} ${isSelected ? "border-border bg-segment-active" : "border-transparent"}`}
+            className={`min-h-11 max-w-full items-center justify-center rounded-3xl border px-1.5 py-1 active:opacity-60 ${isLargeText || options.length > 2 ? "grow" : "flex-1"} ${isSelected ? "border-border bg-segment-active" : "border-transparent"}`}
           >
             <AppText
               weight={isSelected ? "semibold" : "regular"}

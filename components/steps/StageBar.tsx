@@ -9,7 +9,7 @@ import { useAppearance } from "@/components/theme/useAppearance";
 import { formatHarvestDayRange, listStageDurations } from "@/domain/varieties/stageDurations";
 import type { Timings } from "@/domain/varieties/variety";
 
-/** One segment for each stage, as long as its days. Pass `hasLegend={false}` only beside a list of the steps. */
+/** One segment for each stage, longer with its days. Pass `hasLegend={false}` only beside a list of the steps. */
 export function StageBar({
   timings,
   hasLegend = true,
@@ -19,37 +19,32 @@ export function StageBar({
 }): ReactElement {
   const { t } = useTranslation("steps");
   const { colors } = useAppearance();
-  const durations = listStageDurations(timings);
   return (
-    <View className="gap-2">
-      <View aria-hidden className="flex-row gap-[3px]">
-        {durations.map(({ stage, dayCount }) => (
-          <View
-            key={stage}
-            className="h-2.5 min-w-2.5 rounded-full"
-            style={{
-              flex: dayCount,
-              backgroundColor: colors[TONE_TOKENS[STAGE_APPEARANCE[stage].tone].strong],
-            }}
-          />
-        ))}
-      </View>
-      {hasLegend && (
-        <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
-          {durations.map(({ stage, dayCount }) => (
-            <View key={stage} accessible>
-              <AppText variant="caption" weight="semibold" tone={STAGE_APPEARANCE[stage].tone}>
-                {t(`stageBar.${stage}`)}
-              </AppText>
-              <AppText variant="caption" color="textMuted">
-                {stage === "harvest"
-                  ? t("stageBar.harvestDays", { range: formatHarvestDayRange(timings) })
-                  : t("dayCount", { count: dayCount })}
-              </AppText>
-            </View>
-          ))}
-        </View>
-      )}
+    <View aria-hidden={!hasLegend} className="flex-row flex-wrap gap-x-[3px] gap-y-3">
+      {listStageDurations(timings).map(({ stage, dayCount }) => {
+        const { tone } = STAGE_APPEARANCE[stage];
+        // A segment is at least as wide as its label, and wraps with it.
+        return (
+          <View key={stage} accessible={hasLegend} className="min-w-2.5" style={{ flexGrow: dayCount }}>
+            <View
+              className="h-2.5 rounded-full"
+              style={{ backgroundColor: colors[TONE_TOKENS[tone].strong] }}
+            />
+            {hasLegend && (
+              <View className="pr-1.5 pt-2">
+                <AppText variant="caption" weight="semibold" tone={tone}>
+                  {t(`stageBar.${stage}`)}
+                </AppText>
+                <AppText variant="caption" color="textMuted">
+                  {stage === "harvest"
+                    ? t("stageBar.harvestDays", { range: formatHarvestDayRange(timings) })
+                    : t("dayCount", { count: dayCount })}
+                </AppText>
+              </View>
+            )}
+          </View>
+        );
+      })}
     </View>
   );
 }
