@@ -4,16 +4,12 @@ import { isJobOverdue } from "@/domain/workSheet/jobs";
 import type { PackingLine } from "@/domain/workSheet/packingLists";
 import type { Formatters } from "@/i18n/formatters";
 import { i18n } from "@/i18n/i18n";
-
-/** A longer name keeps its case, because it may start with a proper noun, as "Thai basil" does. */
-function toSentenceName(varietyName: string): string {
-  return /^[A-Z][a-z]+$/.test(varietyName) ? varietyName.toLowerCase() : varietyName;
-}
+import { formatSentenceName, lowercaseSingleWord } from "@/i18n/varietyNames";
 
 /** Returns a sentence such as "Soak 1.2 kg of pea for 6 trays". */
 export function describeJobGroup(group: JobGroup, today: LocalDate, { formatWeight }: Formatters): string {
   const values = {
-    variety: toSentenceName(group.varietyName),
+    variety: lowercaseSingleWord(formatSentenceName(group.varietyName)),
     trays: i18n.t("steps:trayCount", { count: group.trayCount }),
     seed: formatWeight(group.seedGrams),
   };

@@ -13,6 +13,7 @@ import { IconBadge } from "@/components/common/IconBadge";
 import { GERMINATION_APPEARANCE, OVERDUE_APPEARANCE } from "@/components/steps/stepAppearance";
 import { PackingListCard } from "@/components/workSheet/PackingListCard";
 import type { AgendaItem } from "@/domain/calendar/agendaItems";
+import { formatSentenceName } from "@/i18n/varietyNames";
 
 interface AgendaRowProps {
   item: AgendaItem;
@@ -54,7 +55,7 @@ function AgendaRowContent({ item, actions }: AgendaRowProps): ReactElement {
       return (
         <AgendaNote
           {...GERMINATION_APPEARANCE}
-          text={t("germination", { varieties: item.varietyNames.join(", ") })}
+          text={t("germination", { varieties: item.varietyNames.map(formatSentenceName).join(", ") })}
         />
       );
     case "watering":

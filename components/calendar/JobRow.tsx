@@ -23,18 +23,19 @@ interface JobRowProps {
 
 export function JobRow({ job, isNested, actions }: JobRowProps): ReactElement {
   const { t } = useTranslation(["calendar", "steps"]);
-  const { formatDate, formatShortDate, formatWeight } = useFormatters();
+  const { formatDate, formatDateTime, formatShortDate, formatWeight } = useFormatters();
   const illustration = useAppSelector((state) => selectIllustration(state, job.varietyId));
   const warning = useDueWarning(job);
-  const { action, event, varietyName, trayLabel, seedGrams, harvestEndDate } = job;
+  const { action, event, varietyName, trayLabel, seedGrams, harvestEndDate, presoakEndsAt } = job;
 
   const trays = t("steps:trayCount", { count: job.trayCount });
   const seed = seedGrams > 0 ? t("job.seed", { weight: formatWeight(seedGrams) }) : "";
   const until = harvestEndDate ? t("job.until", { date: formatShortDate(harvestEndDate) }) : "";
+  const drain = presoakEndsAt && !warning ? t("job.drain", { drainTime: formatDateTime(presoakEndsAt) }) : "";
   const date = formatDate(job.date);
   const title = isNested && trayLabel !== "" ? trayLabel : varietyName;
   const tagLabel = isNested ? "" : getActionName(action, "short");
-  const details = [trays, isNested ? "" : trayLabel, seed, until];
+  const details = [trays, isNested ? "" : trayLabel, seed, drain, until];
 
   const card = (
     <AgendaCard

@@ -16,7 +16,7 @@ interface SearchListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   /** Replaces the default advice under "No matches". */
   noMatchMessage?: string;
-  noMatchAction?: ButtonProps;
+  getNoMatchAction?: (query: string) => ButtonProps;
 }
 
 function SearchList<Item>({
@@ -25,7 +25,7 @@ function SearchList<Item>({
   getItemKey,
   renderItem,
   noMatchMessage,
-  noMatchAction,
+  getNoMatchAction,
 }: SearchListProps<Item>): ReactElement {
   const { t } = useTranslation("common");
   const [query, setQuery] = useState("");
@@ -44,7 +44,7 @@ function SearchList<Item>({
             tone="neutral"
             title={t("noMatch.title")}
             message={noMatchMessage ?? t("noMatch.message")}
-            action={noMatchAction}
+            action={getNoMatchAction?.(query)}
           />
         }
       />

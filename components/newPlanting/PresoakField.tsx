@@ -9,6 +9,7 @@ import type { NewPlantingForm } from "@/components/newPlanting/useNewPlantingFor
 import { getPresoakChoice } from "@/domain/newPlanting/formValues";
 import { PRESOAK_CHOICES } from "@/domain/newPlanting/presoakChoice";
 import type { Planting } from "@/domain/plantings/planting";
+import { getSowingDate } from "@/domain/plantings/presoak";
 import { getSchedule } from "@/domain/plantings/schedule";
 
 interface PresoakFieldProps {
@@ -28,7 +29,8 @@ export function PresoakField({ form, planting }: PresoakFieldProps): ReactElemen
   function describeChoice(): string {
     const { dates } = getSchedule(planting);
     if (planting.presoakEndsAt !== undefined) {
-      return t("presoak.hints.startNow", {
+      const isOvernight = getSowingDate(planting) > dates.plant;
+      return t(isOvernight ? "presoak.hints.overnight" : "presoak.hints.startNow", {
         drainTime: formatDateTime(planting.presoakEndsAt),
         date: formatDate(dates.plant),
       });

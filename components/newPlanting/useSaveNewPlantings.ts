@@ -8,6 +8,7 @@ import { useAppNavigation } from "@/components/navigation/routes";
 import type { NewPlantingForm } from "@/components/newPlanting/useNewPlantingForm";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { NewPlantingValues } from "@/domain/newPlanting/formValues";
+import { formatSentenceName } from "@/i18n/varietyNames";
 import { saveNewPlantings } from "@/store/newPlanting/saveNewPlantings";
 import { offerNotificationsAfterSave } from "@/store/notifications/permissionThunks";
 
@@ -29,13 +30,13 @@ export function useSaveNewPlantings(
     if (isSavedRef.current) return;
     isSavedRef.current = true;
     const { plantings, receipt } = dispatch(saveNewPlantings(values));
-    const [firstPlanting] = plantings;
+    const name = formatSentenceName(plantings[0].varietySnapshot.name);
     allowLeave();
     navigation.popTo("Tabs", {
       screen: "Calendar",
       params: { date: calendarDate },
     });
-    showUndoToast(t("saved", { count: plantings.length, name: firstPlanting.varietySnapshot.name }), receipt);
+    showUndoToast(t("saved", { count: plantings.length, name }), receipt);
     void dispatch(offerNotificationsAfterSave());
   }
 

@@ -14,15 +14,18 @@ import { PlantingHero } from "@/components/plantings/PlantingHero";
 import { PlantingMenu } from "@/components/plantings/PlantingMenu";
 import { PlantingStats } from "@/components/plantings/PlantingStats";
 import { PresoakBanner, PresoakButton } from "@/components/plantings/Presoak";
+import { ScheduleShift } from "@/components/plantings/ScheduleShift";
 import { Timeline } from "@/components/plantings/Timeline";
 import { useEventToggle } from "@/components/plantings/useEventToggle";
 import { useOutcomeSheet } from "@/components/plantings/useOutcomeSheet";
 import { usePlantingActions } from "@/components/plantings/usePlantingActions";
 import { VarietyAdvice } from "@/components/plantings/VarietyAdvice";
 import { useAppearance } from "@/components/theme/useAppearance";
+import { isFinished } from "@/domain/plantings/harvests";
 import { getMainAction } from "@/domain/plantings/overview";
 import type { Planting } from "@/domain/plantings/planting";
 import { canStartPresoak } from "@/domain/plantings/presoak";
+import { isAwaitingSowing } from "@/domain/plantings/status";
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectPlantingById } from "@/store/plantings/plantingSelectors";
 import { selectVarietyById } from "@/store/varieties/varietySelectors";
@@ -36,6 +39,9 @@ function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
   const { openOutcomeSheet, outcomeSheet } = useOutcomeSheet();
   const actions = usePlantingActions(planting, today, openOutcomeSheet);
   const mainAction = getMainAction(planting, today);
+  // Before sowing the steps matter more than moving them, so these buttons follow the timeline.
+  const isSown = !isAwaitingSowing(planting, today);
+  const scheduleShift = !isFinished(planting) && <ScheduleShift planting={planting} />;
 
   function renderMainButton(): ReactElement | null {
     switch (mainAction.type) {
@@ -78,7 +84,9 @@ function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
       <PlantingHero planting={planting} today={today} />
       <PresoakBanner planting={planting} today={today} />
       <PlantingStats planting={planting} />
+      {isSown && scheduleShift}
       <Timeline planting={planting} today={today} onToggle={toggleEvent} />
+      {!isSown && scheduleShift}
       {mainAction.type !== "startPresoak" && canStartPresoak(planting) && (
         <PresoakButton plantingId={planting.id} variant="secondary" />
       )}

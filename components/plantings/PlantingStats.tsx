@@ -18,7 +18,7 @@ export function PlantingStats({ planting }: { planting: Planting }): ReactElemen
   const remainingCount = countRemainingTrays(planting);
   const isPartlyFinished = remainingCount > 0 && remainingCount < planting.trayCount;
   const yieldGrams = getYieldGrams(planting);
-  const gramsPerTray = getYieldGramsPerTray(planting);
+  const gramsPerTray = planting.trayCount > 1 ? getYieldGramsPerTray(planting) : undefined;
   return (
     <StatTileRow>
       <StatTile

@@ -9,8 +9,8 @@ import { useUndoToast } from "@/components/hooks/useUndoToast";
 import { STAGE_APPEARANCE } from "@/components/steps/stepAppearance";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { Planting } from "@/domain/plantings/planting";
-import { startPresoak } from "@/domain/plantings/presoak";
-import { getStatus } from "@/domain/plantings/status";
+import { getSowingDate, startPresoak } from "@/domain/plantings/presoak";
+import { getStage } from "@/domain/plantings/status";
 import { editPlantings } from "@/store/plantings/editPlantings";
 
 export function PresoakButton({
@@ -45,12 +45,16 @@ export function PresoakBanner({
 }): ReactElement | null {
   const { t } = useTranslation("plantings");
   const { formatDate, formatDateTime } = useFormatters();
-  if (planting.presoakEndsAt === undefined || getStatus(planting, today) !== "presoaking") return null;
+  if (planting.presoakEndsAt === undefined || getStage(planting, today) !== "presoak") return null;
   return (
     <Banner
       {...STAGE_APPEARANCE.presoak}
       title={t("presoak.title", { drainTime: formatDateTime(planting.presoakEndsAt) })}
-      message={t("presoak.message", { plantDate: formatDate(planting.plantDate) })}
+      message={
+        getSowingDate(planting) > planting.plantDate
+          ? t("presoak.overnightMessage")
+          : t("presoak.message", { plantDate: formatDate(planting.plantDate) })
+      }
     />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppDispatch } from "@/components/hooks/useStore";
@@ -32,21 +33,26 @@ export function ScheduleShift({ planting }: { planting: Planting }): ReactElemen
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2 py-2 pr-1.5">
-      {SHIFTS.map(({ dayCount, labelKey, icon }) => (
-        <Button
-          key={dayCount}
-          variant="secondary"
-          isCompact
-          className="grow"
-          icon={icon}
-          label={t(labelKey)}
-          isDisabled={!canShiftOpenEvents(planting, dayCount)}
-          onPress={() => {
-            shiftSchedule(dayCount);
-          }}
-        />
-      ))}
+    <View className="gap-1.5">
+      <AppText variant="caption" color="textMuted">
+        {t("timeline.shiftPrompt")}
+      </AppText>
+      <View className="flex-row flex-wrap gap-2">
+        {SHIFTS.map(({ dayCount, labelKey, icon }) => (
+          <Button
+            key={dayCount}
+            variant="secondary"
+            isCompact
+            className="grow"
+            icon={icon}
+            label={t(labelKey)}
+            isDisabled={!canShiftOpenEvents(planting, dayCount)}
+            onPress={() => {
+              shiftSchedule(dayCount);
+            }}
+          />
+        ))}
+      </View>
     </View>
   );
 }

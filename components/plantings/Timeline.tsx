@@ -5,11 +5,9 @@ import { Card } from "@/components/common/Card";
 import { Checkbox } from "@/components/common/Checkbox";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import type { GuideTopic } from "@/components/navigation/routes";
-import { ScheduleShift } from "@/components/plantings/ScheduleShift";
 import { TimelineRow } from "@/components/plantings/TimelineRow";
 import { ACTION_APPEARANCE, GERMINATION_APPEARANCE } from "@/components/steps/stepAppearance";
 import type { LocalDate } from "@/domain/dates/localDate";
-import { isFinished } from "@/domain/plantings/harvests";
 import { listTimelineEntries } from "@/domain/plantings/overview";
 import type { EventType, Planting } from "@/domain/plantings/planting";
 import type { ScheduleEvent } from "@/domain/plantings/schedule";
@@ -89,7 +87,6 @@ export function Timeline({ planting, today, onToggle }: TimelineProps): ReactEle
           />
         );
       })}
-      {!isFinished(planting) && <ScheduleShift planting={planting} />}
     </Card>
   );
 }

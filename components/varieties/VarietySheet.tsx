@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "react-redux";
 
 import { Icon } from "@/components/common/Icon";
 import { ListRow } from "@/components/common/ListRow";
@@ -12,7 +13,9 @@ import { formatHarvestDayRange } from "@/domain/varieties/stageDurations";
 import type { Variety } from "@/domain/varieties/variety";
 import { searchVarieties } from "@/domain/varieties/varietySearch";
 import { selectRecentVarietyIds } from "@/store/newPlanting/recentVarietySelectors";
+import type { RootState } from "@/store/storeTypes";
 import { selectVarietySearchIndex } from "@/store/varieties/varietySearchSelectors";
+import { selectVarieties } from "@/store/varieties/varietySelectors";
 
 interface VarietySheetProps {
   isOpen: boolean;
@@ -25,8 +28,21 @@ interface VarietySheetProps {
 function OpenVarietySheet({ selectedVarietyId, onSelect, onClose }: VarietySheetProps): ReactElement {
   const { t } = useTranslation(["newPlanting", "steps"]);
   const navigation = useAppNavigation();
+  const store = useStore<RootState>();
   const searchIndex = useAppSelector(selectVarietySearchIndex);
   const recentIds = useAppSelector(selectRecentVarietyIds);
+
+  /** Opens the editor, and selects the variety that it adds once this screen has the focus again. */
+  function addVariety(name: string): void {
+    const previousIds = new Set(selectVarieties(store.getState()).map((variety) => variety.id));
+    const removeListener = navigation.addListener("focus", () => {
+      removeListener();
+      const addedVariety = selectVarieties(store.getState()).find((variety) => !previousIds.has(variety.id));
+      if (addedVariety) onSelect(addedVariety.id, addedVariety);
+    });
+    onClose();
+    navigation.navigate("VarietyEditor", { name });
+  }
 
   function describeVariety(variety: Variety): string {
     return [
@@ -61,15 +77,12 @@ function OpenVarietySheet({ selectedVarietyId, onSelect, onClose }: VarietySheet
         />
       )}
       noMatchMessage={t("varietySheet.noMatch")}
-      noMatchAction={{
+      getNoMatchAction={(query) => ({
         label: t("varietySheet.addPlant"),
         variant: "secondary",
         icon: "plus",
-        onPress: () => {
-          onClose();
-          navigation.navigate("VarietyEditor");
-        },
-      }}
+        onPress: () => addVariety(query.trim()),
+      })}
     />
   );
 }

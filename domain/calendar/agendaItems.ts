@@ -6,7 +6,7 @@ import { type Job, listCheckableEvents } from "@/domain/workSheet/jobs";
 import type { PackingList } from "@/domain/workSheet/packingLists";
 import { isWorkSheetEmpty, type WorkDay, type WorkSheet } from "@/domain/workSheet/workSheet";
 
-/** More overdue jobs than this are collapsed, so that today's jobs stay on the screen. */
+/** More overdue jobs than this, of several plantings, are collapsed so that today's jobs stay on the screen. */
 const MAX_VISIBLE_OVERDUE_COUNT = 2;
 
 /** One row of the virtualized list. The `key` of an expandable row is its entry in `expandedKeys`. */
@@ -63,7 +63,8 @@ function listJobItems(sectionKey: string, jobs: readonly Job[], options: AgendaO
 function listOverdueItems(jobs: readonly Job[], options: AgendaOptions): AgendaItem[] {
   if (jobs.length === 0) return [];
   const heading = createHeading(null, jobs);
-  if (options.layout === "workSheet" || jobs.length <= MAX_VISIBLE_OVERDUE_COUNT) {
+  const plantingCount = new Set(jobs.map((job) => job.event.plantingId)).size;
+  if (options.layout === "workSheet" || plantingCount === 1 || jobs.length <= MAX_VISIBLE_OVERDUE_COUNT) {
     return [heading, ...listJobItems("overdue", jobs, options)];
   }
   const key = "overdue:toggle";

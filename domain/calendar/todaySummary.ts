@@ -2,15 +2,16 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import { countRemainingTrays } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
-import { getGrowthProgress, getStatus, type PlantingStatus } from "@/domain/plantings/status";
-import { listOverdueJobs } from "@/domain/workSheet/jobs";
+import type { Stage } from "@/domain/plantings/stage";
+import { getGrowthProgress, getStage } from "@/domain/plantings/status";
+import { listOverdueJobs, listOvernightSoakJobs } from "@/domain/workSheet/jobs";
 import type { WorkIndex } from "@/domain/workSheet/workIndex";
 
 export interface TodaySummary {
   openJobCount: number;
   doneJobCount: number;
   overdueJobCount: number;
-  /** Planned and presoaking trays. */
+  /** The trays that are not sown yet. */
   plannedTrayCount: number;
   growingTrayCount: number;
   readyTrayCount: number;
@@ -24,19 +25,19 @@ function findMostGrownPlanting(plantings: readonly Planting[], today: LocalDate)
 }
 
 export function summarizeToday({ openPlantings, getEntries }: WorkIndex, today: LocalDate): TodaySummary {
-  const countTrays = (...statuses: PlantingStatus[]): number =>
+  const countTrays = (...stages: Stage[]): number =>
     sumBy(openPlantings, (planting) =>
-      statuses.includes(getStatus(planting, today)) ? countRemainingTrays(planting) : 0,
+      stages.includes(getStage(planting, today)) ? countRemainingTrays(planting) : 0,
     );
   const { jobs } = getEntries(today);
   const doneJobCount = jobs.filter((job) => job.event.done).length;
   return {
-    openJobCount: jobs.length - doneJobCount,
+    openJobCount: jobs.length - doneJobCount + listOvernightSoakJobs(openPlantings, today).length,
     doneJobCount,
     overdueJobCount: listOverdueJobs(openPlantings, today).length,
-    plannedTrayCount: countTrays("planned", "presoaking"),
-    growingTrayCount: countTrays("growing"),
-    readyTrayCount: countTrays("harvestReady"),
+    plannedTrayCount: countTrays("planned", "presoak"),
+    growingTrayCount: countTrays("stack", "blackout", "light"),
+    readyTrayCount: countTrays("harvest"),
     featuredVarietyId: findMostGrownPlanting(openPlantings, today)?.varietyId,
   };
 }

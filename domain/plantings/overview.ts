@@ -1,10 +1,15 @@
 import { countDaysBetween, type LocalDate } from "@/domain/dates/localDate";
 import { isFinished } from "@/domain/plantings/harvests";
-import { getFinishDate } from "@/domain/plantings/outcomes";
+import { canRecordHarvest, getFinishDate } from "@/domain/plantings/outcomes";
 import type { Planting } from "@/domain/plantings/planting";
-import { canStartPresoak } from "@/domain/plantings/presoak";
-import { getSchedule, listOverdueEvents, type ScheduleEvent } from "@/domain/plantings/schedule";
-import { getGrowthDay } from "@/domain/plantings/status";
+import { canStartPresoak, getSowingDate } from "@/domain/plantings/presoak";
+import {
+  findPendingEvent,
+  getSchedule,
+  listOverdueEvents,
+  type ScheduleEvent,
+} from "@/domain/plantings/schedule";
+import { getGrowthDay, isAwaitingSowing } from "@/domain/plantings/status";
 
 export type Headline =
   | { type: "finished"; date: LocalDate }
@@ -12,16 +17,13 @@ export type Headline =
   | { type: "cutBy"; date: LocalDate }
   | { type: "plantToday" | "lastDay" };
 
-function findPendingPlantEvent(planting: Planting): ScheduleEvent | undefined {
-  return getSchedule(planting).events.find((event) => event.type === "plant" && event.isPending);
-}
-
 /** Returns the one fact that says where the planting stands on `today`. */
 export function getHeadline(planting: Planting, today: LocalDate): Headline {
   if (isFinished(planting)) return { type: "finished", date: getFinishDate(planting) };
-  const growthDay = getGrowthDay(planting, today);
-  if (growthDay < 0) return { type: "plantIn", dayCount: -growthDay };
-  if (growthDay === 0 && findPendingPlantEvent(planting)) return { type: "plantToday" };
+  if (today < planting.plantDate || isAwaitingSowing(planting, today)) {
+    const dayCount = countDaysBetween(today, getSowingDate(planting));
+    return dayCount > 0 ? { type: "plantIn", dayCount } : { type: "plantToday" };
+  }
 
   const { harvestStart, harvestEnd } = getSchedule(planting).dates;
   if (today < harvestStart) return { type: "readyIn", dayCount: countDaysBetween(today, harvestStart) };
@@ -32,13 +34,14 @@ export function getHeadline(planting: Planting, today: LocalDate): Headline {
 export type MainAction =
   { type: "startPresoak" | "markHarvested" | "plantAgain" } | { type: "markPlanted"; event: ScheduleEvent };
 
-/** A past planting date counts as planted, because checking steps is optional. */
+/** An open harvest window takes precedence over unchecked steps, because checking steps is optional. */
 export function getMainAction(planting: Planting, today: LocalDate): MainAction {
   if (isFinished(planting)) return { type: "plantAgain" };
-  if (planting.plantDate < today) return { type: "markHarvested" };
-  if (canStartPresoak(planting)) return { type: "startPresoak" };
-  const event = findPendingPlantEvent(planting);
-  return event ? { type: "markPlanted", event } : { type: "markHarvested" };
+  if (today >= getSchedule(planting).dates.harvestStart) return { type: "markHarvested" };
+  if (today <= planting.plantDate && canStartPresoak(planting)) return { type: "startPresoak" };
+  const event = findPendingEvent(planting, "plant");
+  if (event) return { type: "markPlanted", event };
+  return { type: canRecordHarvest(planting, today) ? "markHarvested" : "plantAgain" };
 }
 
 /** Skipping deletes without a confirmation, so it is offered only until the trays are planted. */
@@ -46,7 +49,7 @@ export function canSkipPlanting(planting: Planting, today: LocalDate): boolean {
   return (
     planting.seriesId !== undefined &&
     planting.plantDate >= today &&
-    findPendingPlantEvent(planting) !== undefined
+    findPendingEvent(planting, "plant") !== undefined
   );
 }
 
@@ -71,7 +74,9 @@ export type TimelineEntry =
 /** Returns the events, with the germination marker before the first step that is not earlier than it. */
 export function listTimelineEntries(planting: Planting, today: LocalDate): TimelineEntry[] {
   const { events, germinationDate } = getSchedule(planting);
-  const lateEvents = listOverdueEvents(planting, today);
+  const lateEvents = listOverdueEvents(planting, today).filter(
+    (event) => event.type !== "plant" || !isAwaitingSowing(planting, today),
+  );
   const entries = events.map((event): TimelineEntry => ({
     type: "event",
     event,

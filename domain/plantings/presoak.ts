@@ -1,6 +1,6 @@
-import { addDays, type LocalDate, toLocalDate } from "@/domain/dates/localDate";
+import { addDays, getLaterDate, type LocalDate, toLocalDate } from "@/domain/dates/localDate";
 import type { Planting } from "@/domain/plantings/planting";
-import { getSchedule } from "@/domain/plantings/schedule";
+import { findPendingEvent } from "@/domain/plantings/schedule";
 
 export const SAME_DAY_PRESOAK_MAX_HOURS = 12;
 
@@ -12,7 +12,7 @@ export function calculatePlantDateAfterPresoak(presoakDate: LocalDate, presoakHo
 }
 
 export function canStartPresoak(planting: Planting): boolean {
-  return getSchedule(planting).events.some((event) => event.type === "presoak" && event.isPending);
+  return findPendingEvent(planting, "presoak") !== undefined;
 }
 
 /** Logs a presoak that starts at `now`, and moves the planting date to follow it. */
@@ -26,4 +26,14 @@ export function startPresoak(planting: Planting, now: Date): Planting {
     presoakEndsAt: new Date(now.getTime() + presoakHours * MS_PER_HOUR).toISOString(),
     completedEvents: { ...planting.completedEvents, presoak: today },
   };
+}
+
+/** Returns `plantDate`, or the day of `presoakEndsAt` when the soak runs past the end of `plantDate`. */
+export function getSowingDate({
+  plantDate,
+  presoakEndsAt,
+}: Pick<Planting, "plantDate" | "presoakEndsAt">): LocalDate {
+  return presoakEndsAt === undefined
+    ? plantDate
+    : getLaterDate(plantDate, toLocalDate(new Date(presoakEndsAt)));
 }

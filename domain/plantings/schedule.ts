@@ -147,6 +147,10 @@ export function getSchedule(planting: Planting): Schedule {
   return schedule;
 }
 
+export function findPendingEvent(planting: Planting, type: EventType): ScheduleEvent | undefined {
+  return getSchedule(planting).events.find((event) => event.type === type && event.isPending);
+}
+
 /** An open harvest window is not overdue. After it closes, only its last event is. */
 export function listOverdueEvents(planting: Planting, today: LocalDate): ScheduleEvent[] {
   const { events } = getSchedule(planting);

@@ -2,7 +2,8 @@ import { countDaysBetween, type LocalDate } from "@/domain/dates/localDate";
 import { clamp } from "@/domain/numbers/arithmetic";
 import { isFinished } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
-import { getSchedule, staysDarkUntilHarvest } from "@/domain/plantings/schedule";
+import { getSowingDate } from "@/domain/plantings/presoak";
+import { findPendingEvent, getSchedule, staysDarkUntilHarvest } from "@/domain/plantings/schedule";
 import type { Stage } from "@/domain/plantings/stage";
 
 export const PLANTING_STATUSES = [
@@ -31,7 +32,15 @@ export function isOverdue(planting: Planting, today: LocalDate): boolean {
   return !isFinished(planting) && today > getSchedule(planting).dates.harvestEnd;
 }
 
+/** After its sowing date an unchecked tray counts as sown, because checking steps is optional. */
+export function isAwaitingSowing(planting: Planting, today: LocalDate): boolean {
+  return findPendingEvent(planting, "plant") !== undefined && today <= getSowingDate(planting);
+}
+
 function getGrowingStage(planting: Planting, today: LocalDate): Stage {
+  if (isAwaitingSowing(planting, today))
+    return planting.presoakStartedAt === undefined ? "planned" : "presoak";
+
   const { dates } = getSchedule(planting);
   const { completedEvents, varietySnapshot } = planting;
   const isLit = completedEvents.lightsOn !== undefined || today >= dates.lightsOn;

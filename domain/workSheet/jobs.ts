@@ -2,6 +2,7 @@ import { addDays, countDaysBetween, listDates, type LocalDate } from "@/domain/d
 import { sumBy } from "@/domain/numbers/arithmetic";
 import { countRemainingTrays, isFinished } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
+import { getSowingDate } from "@/domain/plantings/presoak";
 import {
   getSchedule,
   isCheckableEventType,
@@ -28,6 +29,8 @@ export interface Job {
   seedGrams: number;
   /** The last day of the harvest window, for an open harvest job before that day. */
   harvestEndDate?: LocalDate;
+  /** The instant to drain the seed, for an open plant job after a timed soak. */
+  presoakEndsAt?: string;
 }
 
 const ACTION_ORDER: Record<JobAction, number> = {
@@ -79,6 +82,7 @@ function createJob(planting: Planting, event: ScheduleEvent): Job {
     trayLabel: planting.trayLabel,
     trayCount,
     seedGrams: usesSeed ? planting.seedGramsPerTray * trayCount : 0,
+    presoakEndsAt: event.type === "plant" && !event.done ? planting.presoakEndsAt : undefined,
   };
 }
 
@@ -119,14 +123,27 @@ export function listJobs(planting: Planting): Job[] {
   return stepJobs.concat(listRecordedHarvestJobs(planting), listOpenHarvestJobs(planting));
 }
 
+function listPastOpenJobs(openPlantings: readonly Planting[], today: LocalDate): Job[] {
+  return openPlantings.flatMap((planting) =>
+    listOverdueEvents(planting, today).map((event) => createJob(planting, event)),
+  );
+}
+
 export function listOverdueJobs(openPlantings: readonly Planting[], today: LocalDate): Job[] {
-  return openPlantings
-    .flatMap((planting) => listOverdueEvents(planting, today).map((event) => createJob(planting, event)))
+  return listPastOpenJobs(openPlantings, today)
+    .filter((job) => isJobOverdue(job, today))
     .sort(compareJobs);
 }
 
-export function isJobOverdue(job: Job, today: LocalDate): boolean {
-  return !job.event.done && job.date < today && job.harvestEndDate === undefined;
+/** Returns the plant jobs that are dated before `today` but due on it, because their soak ran overnight. */
+export function listOvernightSoakJobs(openPlantings: readonly Planting[], today: LocalDate): Job[] {
+  return listPastOpenJobs(openPlantings, today).filter((job) => !isJobOverdue(job, today));
+}
+
+export function isJobOverdue({ event, date, harvestEndDate, presoakEndsAt }: Job, today: LocalDate): boolean {
+  return (
+    !event.done && harvestEndDate === undefined && getSowingDate({ plantDate: date, presoakEndsAt }) < today
+  );
 }
 
 /** Returns the events that a bulk check completes: the open ones, except harvests. */

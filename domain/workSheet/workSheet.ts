@@ -1,6 +1,6 @@
 import type { DateRange } from "@/domain/calendar/periods";
 import { listDates, type LocalDate } from "@/domain/dates/localDate";
-import { compareJobs, type Job, listOverdueJobs } from "@/domain/workSheet/jobs";
+import { compareJobs, type Job, listOverdueJobs, listOvernightSoakJobs } from "@/domain/workSheet/jobs";
 import { buildPackingLists, type PackingList } from "@/domain/workSheet/packingLists";
 import type { WorkIndex } from "@/domain/workSheet/workIndex";
 
@@ -36,10 +36,16 @@ export function buildWorkSheet(index: WorkIndex, range: DateRange, today: LocalD
   const dates = listDates(range.startDate, range.dayCount);
   const includesToday = dates.includes(today);
   const readyToCutDate = includesToday ? today : range.startDate;
-  const overdueJobs = includesToday ? listOverdueJobs(index.openPlantings, today) : [];
+  const days = dates.map((date) => buildWorkDay(index, date, date === readyToCutDate));
+  if (!includesToday) return { overdueJobs: [], days };
+
+  const precedesRange = (job: Job): boolean => job.date < range.startDate;
+  const soakJobs = listOvernightSoakJobs(index.openPlantings, today).filter(precedesRange);
   return {
-    overdueJobs: overdueJobs.filter((job) => job.date < range.startDate),
-    days: dates.map((date) => buildWorkDay(index, date, date === readyToCutDate)),
+    overdueJobs: listOverdueJobs(index.openPlantings, today).filter(precedesRange),
+    days: days.map((day) =>
+      day.date === today ? { ...day, jobs: day.jobs.concat(soakJobs).sort(compareJobs) } : day,
+    ),
   };
 }
 

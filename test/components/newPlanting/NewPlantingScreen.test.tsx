@@ -29,6 +29,17 @@ async function enterText(label: string, text: string) {
   await advanceTime();
 }
 
+test("adds a plant with the searched name, and selects it on return", async () => {
+  const { press } = await openForm(undefined);
+
+  await enterText("Search varieties", "Orach");
+  await press("Add plant");
+  await enterText("Seeding rate", "20");
+  await press("Save plant");
+
+  expect(screen.getByRole("button", { name: /^Variety.*Orach/ })).toBeOnTheScreen();
+});
+
 test("saves the searched variety with every field, then returns to the Calendar", async () => {
   const { press, getPlantings, navigationRef } = await openForm(undefined);
 
@@ -44,7 +55,7 @@ test("saves the searched variety with every field, then returns to the Calendar"
     { varietyId: "radish-daikon", trayCount: 2, trayLabel: "Rack A1", notes: "New soil" },
   ]);
   expect(navigationRef.getCurrentRoute()?.name).toBe("Calendar");
-  expect(screen.getByText("Radish, Daikon is on your calendar")).toBeOnTheScreen();
+  expect(screen.getByText("Daikon radish is on your calendar")).toBeOnTheScreen();
 });
 
 test("saves one planting on a double tap", async () => {

@@ -75,6 +75,13 @@ describe("listAgendaItems", () => {
     ]);
   });
 
+  test("lists every overdue job when all belong to one planting", () => {
+    expect(listKinds("overdue", [buildPlanting()], "2026-09-14")).toEqual([
+      "heading",
+      ...Array(4).fill("job"),
+    ]);
+  });
+
   test("marks germination once for each variety", () => {
     const markers = listItems(buildPlantings(2), "2026-09-01").filter((item) => item.kind === "germination");
     expect(markers).toMatchObject([{ varietyNames: ["Radish"] }]);

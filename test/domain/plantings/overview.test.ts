@@ -15,9 +15,15 @@ test.each([
 test.each([
   ["pea", "2026-08-30", "startPresoak"],
   ["radish", "2026-09-01", "markPlanted"],
+  ["pea", "2026-09-02", "markPlanted"],
   ["pea", "2026-09-10", "markHarvested"],
 ])("the main action of unchecked %s on %s is %s", (varietyId, today, expectedType) => {
   expect(getMainAction(buildPlanting({ varietyId }), today).type).toBe(expectedType);
+});
+
+test("the main action is not a harvest before the planting date", () => {
+  const planting = buildPlanting({ completedEvents: { plant: "2026-09-01" } });
+  expect(getMainAction(planting, "2026-08-30").type).toBe("plantAgain");
 });
 
 test("the germination marker is in date order", () => {

@@ -22,13 +22,18 @@ const LOSS = { id: "loss", date: "2026-09-05", trayCount: 1, reason: "mold" };
 
 test.each([
   ["2026-08-31", "planned", "planned"],
-  ["2026-09-01", "growing", "stack"],
+  ["2026-09-01", "growing", "planned"],
+  ["2026-09-02", "growing", "stack"],
   ["2026-09-04", "growing", "blackout"],
   ["2026-09-06", "growing", "light"],
   ["2026-09-09", "harvestReady", "harvest"],
   ["2026-10-01", "harvestReady", "harvest"],
 ])("on %s the status is %s and the stage is %s", (today, status, stage) => {
   expect([getStatus(buildPlanting(), today), getStage(buildPlanting(), today)]).toEqual([status, stage]);
+});
+
+test("the stage on the planting date is stack once the plant event is checked", () => {
+  expect(getStage(checkEvent(buildPlanting(), "plant", "2026-09-01"), "2026-09-01")).toBe("stack");
 });
 
 test("is overdue from the day after the harvest window", () => {
