@@ -73,9 +73,9 @@ function installRandomUuid(createId: () => string): void {
 }
 
 export function shareJobCalendar(): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { clock, createId, files }) => {
+  return (_dispatch, getState, { clock, createId, files, locale }) => {
     const state = getState();
-    const { formatWeight } = selectFormatters(state);
+    const { formatWeight } = selectFormatters(state, locale);
 
     function describeJob({ event, varietyName, trayCount, trayLabel, seedGrams }: Job): {
       summary: string;
