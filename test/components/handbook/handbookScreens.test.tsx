@@ -57,7 +57,7 @@ describe("Handbook", () => {
     await openScreen("Tabs", { screen: "Handbook" });
     await pressControl(/Grow guide/);
     await pressControl(/Food safety/);
-    await pressControl("Next: Troubleshooter");
+    await pressControl("Next: Fix a problem");
     await pressControl(/White fuzz/);
     expect(screen.getByText(/lie flat when misted/)).toBeOnTheScreen();
   });
