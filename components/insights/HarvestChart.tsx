@@ -38,12 +38,15 @@ export function HarvestChart({
     return isWeighed ? formatWeight(grams) : t("harvest.traysCut", getCountOptions(trayCount));
   }
 
-  const bars = buckets.map((bucket, index): ChartBar => ({
-    label: formatBarDate(bucket.startDate),
-    value: isWeighed ? bucket.grams : bucket.trayCount,
-    valueText: formatAmount(bucket),
-    emphasis: index === buckets.length - 1 ? "highlight" : undefined,
-  }));
+  const bars = buckets.map((bucket, index): ChartBar => {
+    const isCurrent = index === buckets.length - 1;
+    return {
+      label: isCurrent && weeksPerBucket === 1 ? t("harvest.thisWeek") : formatBarDate(bucket.startDate),
+      value: isWeighed ? bucket.grams : bucket.trayCount,
+      valueText: formatAmount(bucket),
+      emphasis: isCurrent ? "highlight" : undefined,
+    };
+  });
   const notes = [
     weeksPerBucket > 1 && chartTitle,
     describeBasis(isWeighed ? weighedPlantingCount : plantingCount),

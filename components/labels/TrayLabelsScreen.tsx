@@ -121,7 +121,7 @@ export default function TrayLabelsScreen({ route, navigation }: ScreenProps<"Tra
         <LabelPreview labels={labels} />
       )}
       <PlantingsField selection={selection} />
-      <Field label={t("mode.label")}>
+      <Field label={t("mode.label")} hint={t("mode.hint", { limit: MAX_LABEL_COUNT })}>
         <SegmentedControl
           label={t("mode.label")}
           options={LABEL_MODES.map((value) => ({ value, label: t(`mode.${value}`) }))}

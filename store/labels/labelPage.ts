@@ -5,6 +5,7 @@ import type { TrayLabel } from "@/domain/labels/trayLabels";
 import type { Formatters } from "@/i18n/formatters";
 import { i18n } from "@/i18n/i18n";
 import { describeLabel, type LabelText, renderLabelQrCode } from "@/store/labels/labelContent";
+import { chooseFontSizes, LINE_HEIGHT } from "@/store/labels/labelFontSizes";
 
 interface PageOptions {
   stock: LabelStock;
@@ -12,41 +13,29 @@ interface PageOptions {
   formatters: Formatters;
 }
 
-// The longest texts that stay on one line at the regular sizes.
-const SHORT_NAME_LENGTH = 22;
-const SHORT_LINE_LENGTH = 36;
-
 function renderStyles({ pageWidth, pageHeight, labelWidth, labelHeight, columnGap }: LabelStock): string {
   const topMargin = (pageHeight - ROW_COUNT * labelHeight) / 2;
   // A sheet ends at its last row: one as tall as the page could overflow by rounding, and add blank pages.
   return `
 @page { size: ${pageWidth}mm ${pageHeight}mm; margin: 0; }
-body { margin: 0; font: 8.5pt/1.2 system-ui, sans-serif; overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
+body { margin: 0; font-family: system-ui, sans-serif; line-height: ${LINE_HEIGHT}; overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
 section { display: grid; grid-template-columns: repeat(${COLUMN_COUNT}, ${labelWidth}mm); grid-auto-rows: ${labelHeight}mm;
   column-gap: ${columnGap}mm; justify-content: center; width: ${pageWidth}mm; padding-top: ${topMargin}mm; }
 section + section { break-before: page; }
-article { display: flex; align-items: center; gap: 1mm; padding: 1.5mm 3mm 1.5mm 2mm; overflow: hidden; }
+article { display: flex; align-items: center; gap: 1mm; padding: 0 3mm 0 2mm; overflow: hidden; }
 svg { flex: none; width: 28mm; height: 28mm; shape-rendering: crispEdges; }
-h2 { margin: 0 0 0.5mm; font-size: 13pt; line-height: 1.1; }
+h2 { margin: 0 0 0.3mm; }
 p { margin: 0; }
-.medium { font-size: 7.5pt; line-height: 1.15; }
-.medium h2 { font-size: 9.5pt; }
-.small { font-size: 6pt; line-height: 1.1; }
-.small h2 { font-size: 8pt; }
 `;
-}
-
-/** The label's size is fixed, so longer text gets smaller type. */
-function getSizeClass({ name, lines }: LabelText): string {
-  if (lines.some(({ text }) => text.length > SHORT_LINE_LENGTH)) return "small";
-  return name.length > SHORT_NAME_LENGTH ? "medium" : "regular";
 }
 
 function renderLabel(text: LabelText, qrCode: string): string {
   const paragraphs = text.lines.map((line) =>
     line.isBold ? `<p><b>${escape(line.text)}</b></p>` : `<p>${escape(line.text)}</p>`,
   );
-  return `<article class="${getSizeClass(text)}">${qrCode}<div><h2>${escape(text.name)}</h2>${paragraphs.join("")}</div></article>`;
+  const sizes = chooseFontSizes(text);
+  const heading = `<h2 style="font-size: ${sizes.name}pt">${escape(text.name)}</h2>`;
+  return `<article style="font-size: ${sizes.line}pt">${qrCode}<div>${heading}${paragraphs.join("")}</div></article>`;
 }
 
 /** Returns a self-contained HTML page. */

@@ -35,7 +35,7 @@ const states: ScreenState[] = [
     scenario: "empty",
     open: async (page) => {
       await navigateTo(page, "ScanLabel");
-      await page.getByRole("button", { name: /camera/i }).click();
+      await page.getByRole("button", { name: "Continue" }).click();
       await page.getByRole("button", { name: "Simulate scan" }).click();
     },
   },
