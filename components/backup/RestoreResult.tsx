@@ -12,6 +12,7 @@ import { useAppNavigation } from "@/components/navigation/routes";
 import type { RestoreReceipt } from "@/store/backup/restoreThunks";
 import { selectStorageStatus } from "@/store/persistence/storageStatusSlice";
 
+/** Has no footer, where a double tap on Restore would close the screen and lose its Undo. */
 export function RestoreResult({
   receipt,
   onUndo,
@@ -24,17 +25,15 @@ export function RestoreResult({
   const { hasWriteFailed } = useAppSelector(selectStorageStatus);
   const restoredCount = receipt.writes.filter((entry) => entry.outcome !== "tombstone").length;
   return (
-    <Screen
-      header={<Header title={t("preview.title")} />}
-      footer={<Button label={t("done.close")} onPress={() => navigation.goBack()} />}
-    >
+    <Screen header={<Header title={t("preview.title")} />}>
       <View className="grow justify-center">
         <EmptyState
           illustration={<SpotIllustration name={hasWriteFailed ? "warning" : "done"} />}
           title={t(hasWriteFailed ? "unsaved.title" : "done.title")}
           message={hasWriteFailed ? t("unsaved.message") : t("done.message", { count: restoredCount })}
-          action={{ label: t("done.undo"), icon: "undo", variant: "text", onPress: onUndo }}
+          action={{ label: t("done.close"), onPress: () => navigation.goBack() }}
         />
+        <Button label={t("done.undo")} icon="undo" variant="text" onPress={onUndo} />
       </View>
     </Screen>
   );

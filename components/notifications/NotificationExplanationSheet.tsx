@@ -42,8 +42,9 @@ export function NotificationExplanationSheet(): ReactElement | null {
       onClose={declinePermission}
       footer={
         <>
-          <Button label={t("explanation.allow")} onPress={requestPermission} />
           <Button label={t("common:notNow")} variant="text" onPress={declinePermission} />
+          {/* This button appears where Save was, so a double tap on Save cannot decline. */}
+          <Button label={t("explanation.allow")} onPress={requestPermission} />
         </>
       }
     >
