@@ -1,6 +1,6 @@
 import type { Unsubscribe } from "@/services/AppServices";
 
-export interface Emitter<Payload> {
+interface Emitter<Payload> {
   addListener: (listener: (payload: Payload) => void) => Unsubscribe;
   emit: (payload: Payload) => void;
 }

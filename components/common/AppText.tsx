@@ -5,7 +5,7 @@ import { TONE_TOKENS, type ColorToken, type Tone } from "@/components/theme/colo
 import type { TextVariant, TextWeight } from "@/components/theme/typography";
 import { useTextStyle } from "@/components/theme/useTextStyle";
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   /** display 26, title 18, body 15 (default), caption 13; micro 11 is for tab and chart labels. */
   variant?: TextVariant;
   weight?: TextWeight;

@@ -26,7 +26,7 @@ export interface Backup {
   records: UserRecordLists;
 }
 
-export type BackupRefusal = "tooLarge" | "notBackup" | "newerVersion" | "damaged";
+type BackupRefusal = "tooLarge" | "notBackup" | "newerVersion" | "damaged";
 
 export class BackupError extends Error {
   /** `location` names the invalid value, such as "plantings[12].trayCount". */
@@ -62,7 +62,7 @@ const envelopeSchema = z.object({
 });
 
 /** A backup whose records are not validated yet. */
-export type BackupEnvelope = z.infer<typeof envelopeSchema>;
+type BackupEnvelope = z.infer<typeof envelopeSchema>;
 
 /** Throws a "damaged" BackupError that names the first invalid field under `path`. */
 export function parseBackupValue<Value>(

@@ -14,7 +14,7 @@ import { createCopyName, getVarietyNameKey } from "@/domain/varieties/varietyNam
  * What restoring does with one record of the backup. "tombstone" stores a deletion that the grower cannot
  * see, and "deletedSince" leaves deleted a record that the grower may choose to bring back.
  */
-export type RestoreOutcome = "added" | "updated" | "removed" | "tombstone" | "kept" | "deletedSince";
+type RestoreOutcome = "added" | "updated" | "removed" | "tombstone" | "kept" | "deletedSince";
 
 export interface RestoreEntry {
   /** Unique across collections. */

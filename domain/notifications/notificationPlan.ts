@@ -11,14 +11,14 @@ import type { Planting } from "@/domain/plantings/planting";
 import type { Settings } from "@/domain/settings/settings";
 
 /** iOS keeps at most 64 pending notifications. */
-export const MAX_NOTIFICATION_COUNT = 60;
+const MAX_NOTIFICATION_COUNT = 60;
 
 const MAX_PENDING_TIP_COUNT = 3;
 
 /** Android delivers an inexact alarm about an hour late, and later still while the phone dozes. */
 const MAX_DELIVERY_DELAY_MS = 6 * 3_600_000;
 
-export interface NotificationPlanInput {
+interface NotificationPlanInput {
   openPlantings: readonly Planting[];
   varietiesById: TipsByVarietyId;
   settings: Pick<Settings, "digestTime" | "notifyDigest" | "notifyPresoak" | "notifyHarvest" | "notifyTips">;

@@ -19,7 +19,7 @@ export class NewerFormatError extends Error {
 }
 
 /** A key that holds something unreadable, with its whole original value. */
-export interface DamagedEntry {
+interface DamagedEntry {
   key: string;
   value: string;
   /** null unless the value is a list of records. */

@@ -11,7 +11,7 @@ export const DOCUMENT_KEYS = {
   errorLog: "traylight/errorLog",
 } as const;
 
-export type DocumentName = keyof typeof DOCUMENT_KEYS;
+type DocumentName = keyof typeof DOCUMENT_KEYS;
 
 export const DOCUMENT_NAMES = Object.keys(DOCUMENT_KEYS) as DocumentName[];
 

@@ -10,7 +10,7 @@ export type LoadProblem =
       readablePlantingCount: number;
     };
 
-export interface StorageStatus {
+interface StorageStatus {
   isLoaded: boolean;
   loadProblem: LoadProblem | null;
   hasWriteFailed: boolean;

@@ -4,7 +4,7 @@ import type { CollectionName, RecordLists, RecordTypes } from "@/domain/records/
 import { dataChanged, dataLoaded } from "@/store/records/recordActions";
 
 /** Records by id, tombstones included. */
-export type Collection<Name extends CollectionName> = ReadonlyMap<string, RecordTypes[Name]>;
+type Collection<Name extends CollectionName> = ReadonlyMap<string, RecordTypes[Name]>;
 
 function getRecordList<Name extends CollectionName>(
   lists: RecordLists<Name> | undefined,

@@ -1,4 +1,4 @@
-import { NavigationContainer, useNavigation } from "@react-navigation/native";
+import { createNavigationContainerRef, NavigationContainer, useNavigation } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
@@ -11,6 +11,7 @@ import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { DateField } from "@/components/common/DateField";
+import { FormSheet } from "@/components/common/FormSheet";
 import { FormTextField } from "@/components/common/FormTextField";
 import { Header } from "@/components/common/Header";
 import { ListRow } from "@/components/common/ListRow";
@@ -148,6 +149,34 @@ test("SelectField reports the option's value with its original type", async () =
   if (Platform.OS === "ios") await pressButton("Week start, Sunday");
   await fireEvent(screen.getByLabelText("Week start"), "valueChange", "1");
   expect(onChange).toHaveBeenCalledWith(1);
+});
+
+test("SelectField sets no item fontFamily, with which Android would drop the embedded font", async () => {
+  const options = [{ value: 0, label: "Sunday" }];
+  await renderWithProviders(<SelectField label="Week start" options={options} value={0} />, {
+    font: "dyslexic",
+  });
+  if (Platform.OS === "ios") await pressButton("Week start, Sunday");
+  expect(screen.getByLabelText("Week start").props.items[0].fontFamily).toBeUndefined();
+});
+
+test("an edited FormSheet asks before its screen is removed", async () => {
+  const Stack = createStackNavigator();
+  const navigationRef = createNavigationContainerRef();
+  await renderWithProviders(
+    <NavigationContainer ref={navigationRef} initialState={{ routes: [{ name: "List" }, { name: "Form" }] }}>
+      <Stack.Navigator>
+        <Stack.Screen name="List">{() => null}</Stack.Screen>
+        <Stack.Screen name="Form">
+          {() => <FormSheet isDirty title="Purchase" onClose={jest.fn()} />}
+        </Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+
+  await act(() => navigationRef.goBack());
+
+  expect(queryButton("Keep editing")).toBeOnTheScreen();
 });
 
 test("an ActionSheet action can open a dialog", async () => {
