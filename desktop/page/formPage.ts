@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { hash, randomUUID } from "node:crypto";
 
 import { html } from "hono/html";
 import type { z } from "zod";
@@ -35,9 +35,9 @@ export function getFormUnit(context: AppContext): WeightUnit {
   return WEIGHT_UNITS.find((unit) => unit === postedUnit) ?? getViewContext(context).formatters.weightUnit;
 }
 
-/** Returns the id for the entry that the form creates. It is posted back, so a double submit creates one. */
-export function getDraftId(context: AppContext): string {
-  return context.var.formFields.get("draftId") ?? randomUUID();
+/** Returns the id for the entry that a form creates. A repeated submit has the same id, and creates none. */
+export function getSubmissionId(context: AppContext): string {
+  return hash("sha256", context.var.formFields.toString(), "base64url");
 }
 
 function normalizeNewlines(text: string): string {
@@ -95,7 +95,7 @@ function renderForm<Name extends string>(
   const { fields, initialValues, isEdit } = form;
   const hiddenValues = [
     ["weightUnit", getFormUnit(context)],
-    ["draftId", getDraftId(context)],
+    ["nonce", randomUUID()],
     ...(isEdit ? fields.map(({ name }) => [`base.${name}`, initialValues[name]]) : []),
   ];
   const content = html`${failure && renderAlert(failure.message)}

@@ -13,7 +13,7 @@ const { locale: languageTag, hour12 } = new Intl.DateTimeFormat(undefined, {
   hour: "numeric",
 }).resolvedOptions();
 // Node 22 has the `weekInfo` property, and later versions have the method.
-const locale: Intl.Locale & { weekInfo?: WeekInfo; getWeekInfo?: () => WeekInfo } = new Intl.Locale(
+const locale: { region?: string; weekInfo?: WeekInfo; getWeekInfo?: () => WeekInfo } = new Intl.Locale(
   languageTag,
 );
 const SYSTEM_FORMAT = {

@@ -27,7 +27,7 @@ const FORM_METHODS = ["GET", "POST"];
 export function createPageRoutes(): Hono<AppEnvironment> {
   const routes = new Hono<AppEnvironment>();
   routes.use(setSecurityHeaders, guardPage, bodyLimit({ maxSize: MAX_FORM_BYTES }));
-  // Buffers the body, so that no request can commit between a handler's read and its write.
+  // With the body buffered, each handler is synchronous: nothing commits between its read and its write.
   routes.use(async (context, next) => {
     context.set("formFields", new URLSearchParams(await context.req.text()));
     await next();

@@ -49,8 +49,8 @@ function listFiles(directory: string): { name: string; sequenceNumber: number; i
 function createDamageError(filePath: string, reason: string): StartupError {
   return new StartupError(
     `The data file ${filePath} is damaged or missing: ${reason}\n` +
-      "No data file was changed. Restore the directory from a backup, or start with another " +
-      "--data-directory and pair each phone again, which sends all of its records.",
+      "No data file was changed. Restore the directory from a backup and revoke its phones, or start with " +
+      "another --data-directory. Then pair each phone again, which sends all of its records.",
   );
 }
 

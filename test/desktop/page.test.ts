@@ -27,6 +27,14 @@ describe("a new planting", () => {
     ]);
   });
 
+  test("is created again when the same form is submitted with other values", async () => {
+    const { openForm, fetchRecords } = await createSyncedCompanion([]);
+    const submit = await openForm("/plantings/new");
+    await submit({ varietyId: "radish" });
+    await submit({ varietyId: "kale" });
+    expect(await fetchRecords()).toMatchObject([{ varietyId: "radish" }, { varietyId: "kale" }]);
+  });
+
   test.each([
     [{ varietyId: "" }, "Choose a variety."],
     [{ date: "" }, "Choose a valid date."],

@@ -6,8 +6,10 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    0.9375rem/1.4 system-ui,
+    0.9375rem/1.4 -apple-system,
+    "Segoe UI",
     Roboto,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }

@@ -95,13 +95,13 @@
   }
 }
 
+/* On paper each day is a row, so that a page break never separates jobs from their date. */
 @page {
-  size: landscape;
   margin: 10mm;
 }
 @media print {
   html {
-    font-size: 12px;
+    font-size: 12.5px;
   }
   .top-bar,
   .heading .actions,
@@ -109,13 +109,13 @@
     display: none;
   }
   main,
-  main.wide {
+  main.wide,
+  .week {
     display: block;
     max-width: none;
     padding: 0;
   }
-  .heading,
-  .overdue {
+  .heading {
     margin-bottom: 8px;
   }
   .titles {
@@ -127,29 +127,37 @@
   .titles .muted {
     font-size: 1.25rem;
   }
-  .week {
-    gap: 0;
-  }
   .day,
-  .day[aria-current="date"] {
-    display: block;
-    margin-left: -1px;
-    padding: 0 4px;
-    border-color: var(--outline);
+  .day[aria-current="date"],
+  .overdue .week {
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(160px, 1fr));
+    gap: 2px 10px;
+    min-height: 0;
+    padding: 0 0 8px;
+    border: 0;
     border-radius: 0;
+    break-inside: avoid;
   }
   .day h2,
-  .day[aria-current="date"] h2 {
-    padding: 4px 2px;
+  .day[aria-current="date"] h2,
+  .overdue h2 {
+    grid-column: 1 / -1;
+    justify-content: start;
+    gap: 6px;
+    margin: 0;
+    padding: 4px 0 2px;
+    border-top: 1px solid var(--text);
+    border-radius: 0;
     background: none;
     color: var(--text);
+    font-size: 1.125rem;
   }
   .job,
-  .packing {
-    padding: 3px 2px;
+  .packing,
+  .no-jobs {
+    padding: 2px 0;
     border: 0;
-    border-top: 1px solid var(--border);
-    border-radius: 0;
     background: none;
     line-height: 1.25;
   }

@@ -148,6 +148,20 @@ button {
   border-radius: 25px;
   background: var(--surfaceMuted);
 }
+.select {
+  position: relative;
+}
+.select select {
+  appearance: none;
+  cursor: pointer;
+}
+.select .icon {
+  position: absolute;
+  top: 15px;
+  right: 16px;
+  rotate: 90deg;
+  pointer-events: none;
+}
 .field textarea {
   resize: vertical;
 }
@@ -189,7 +203,11 @@ button {
   color: var(--textMuted);
 }
 
+body:has(:popover-open) {
+  pointer-events: none;
+}
 .dialog {
+  pointer-events: auto;
   width: min(440px, 90vw);
   margin: auto;
   padding: 24px;
@@ -210,6 +228,7 @@ button {
 }
 
 progress {
+  display: block;
   width: 120px;
   height: 8px;
   overflow: hidden;

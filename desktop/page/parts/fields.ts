@@ -36,9 +36,11 @@ function renderControl({ name, type, choices }: Field, value: string, isInvalid:
           ${choice.label}
         </option>`,
     );
-    return html`<select ${attributes}>
-      ${options}
-    </select>`;
+    return html`<div class="select">
+      <select ${attributes}>
+        ${options}</select
+      >${renderIcon("forward")}
+    </div>`;
   }
   switch (type) {
     case "multiline":

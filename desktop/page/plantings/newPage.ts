@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { AppContext } from "@/desktop/companion";
-import { getDraftId, getFormUnit, handleForm } from "@/desktop/page/formPage";
+import { getFormUnit, getSubmissionId, handleForm } from "@/desktop/page/formPage";
 import { getViewContext } from "@/desktop/page/pageContext";
 import { CHECKED_VALUE, type Field, VARIETY_CHOICES } from "@/desktop/page/parts/fields";
 import { type PageResponse, redirectWithNotice } from "@/desktop/page/parts/layout";
@@ -116,7 +116,7 @@ function saveNewPlanting(context: AppContext, values: Values): Response | z.ZodE
   );
   if (!result.success) return result.error;
 
-  const id = getDraftId(context);
+  const id = getSubmissionId(context);
   const variety = VARIETIES_BY_ID.get(result.data.varietyId);
   if (variety !== undefined && findPlanting(companion.store, id) === undefined) {
     const [record] = buildPlantings(result.data, {

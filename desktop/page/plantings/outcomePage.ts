@@ -1,5 +1,5 @@
 import type { AppContext } from "@/desktop/companion";
-import { getDraftId, getFormUnit, handleForm } from "@/desktop/page/formPage";
+import { getFormUnit, getSubmissionId, handleForm } from "@/desktop/page/formPage";
 import { renderMissingPage } from "@/desktop/page/messagePages";
 import { buildUrl, findRequestedPlanting, getViewContext } from "@/desktop/page/pageContext";
 import type { Field } from "@/desktop/page/parts/fields";
@@ -70,7 +70,7 @@ export function handleNewOutcome(context: AppContext): PageResponse {
   if (planting === undefined) return renderMissingPage(context);
   const { id } = planting;
   const { today } = getViewContext(context);
-  const entry = { id: getDraftId(context), date: today };
+  const entry = { id: getSubmissionId(context), date: today };
   const isAlreadySaved = listOutcomes(planting).some((outcome) => outcome.id === entry.id);
   const kind = listRecordableKinds(planting, today).find((name) => name === context.req.query("kind"));
   if (isAlreadySaved) return redirectWithNotice(context, "/planting", "saved", { id });

@@ -1,5 +1,5 @@
 import type { AppContext } from "@/desktop/companion";
-import { type FormPage, getDraftId, handleForm } from "@/desktop/page/formPage";
+import { type FormPage, getSubmissionId, handleForm } from "@/desktop/page/formPage";
 import { renderMissingPage } from "@/desktop/page/messagePages";
 import { CHECKED_VALUE, type Field, VARIETY_CHOICES } from "@/desktop/page/parts/fields";
 import { type PageResponse, redirectWithNotice } from "@/desktop/page/parts/layout";
@@ -77,7 +77,7 @@ function createForm(
 
 export function handleNewSeedSource(context: AppContext): PageResponse {
   const { store, getNow } = context.var.companion;
-  const id = getDraftId(context);
+  const id = getSubmissionId(context);
   if (findSeedSource(store, id)) return redirectWithNotice(context, "/seed-sources", "saved");
   return handleForm(context, {
     ...createForm(context, undefined, (fields) => createSeedSource(id, fields, getNow())),
