@@ -35,7 +35,7 @@ export function readFormFields(page: string) {
   }
   for (const [, name, text] of page.matchAll(/<textarea[^>]*name="(\w+)"[^>]*>\n([^<]*)/g))
     fields[name!] = text!;
-  for (const [, name, options] of page.matchAll(/<select[^>]*name="(\w+)"(.*?)<\/select>/gs)) {
+  for (const [, name, options] of page.matchAll(/<select[^>]*name="(\w+)"(.*?)<\/select/gs)) {
     fields[name!] = /value="([^"]*)"\s+selected/.exec(options!)?.[1] ?? "";
   }
   return Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, unescape(value)]));
