@@ -76,11 +76,18 @@ export interface Mailer {
   composeMail: (message: MailMessage) => Promise<void>;
 }
 
+/** In points. */
+export interface PageSize {
+  width: number;
+  height: number;
+}
+
+/** `pageSize` defaults to US Letter. */
 export interface Printer {
   /** Opens the print dialog. Resolves when the dialog is canceled too. */
-  printHtml: (html: string) => Promise<void>;
+  printHtml: (html: string, pageSize?: PageSize) => Promise<void>;
   /** Renders `html` to a PDF file named `fileName` and opens the share sheet for it. */
-  shareHtmlAsPdf: (html: string, fileName: string) => Promise<void>;
+  shareHtmlAsPdf: (html: string, fileName: string, pageSize?: PageSize) => Promise<void>;
 }
 
 export interface LinkOpener {

@@ -19,7 +19,7 @@ import { PlantingsField } from "@/components/labels/PlantingsField";
 import { StartPositionCard } from "@/components/labels/StartPositionCard";
 import { usePlantingSelection } from "@/components/labels/usePlantingSelection";
 import type { ScreenProps } from "@/components/navigation/routes";
-import { getDefaultPaper, LABEL_STOCKS, PAPER_NAMES } from "@/domain/labels/labelStock";
+import { getDefaultPaper, getPageSize, LABEL_STOCKS, PAPER_NAMES } from "@/domain/labels/labelStock";
 import {
   countLabels,
   LABEL_MODES,
@@ -50,14 +50,14 @@ export default function TrayLabelsScreen({ route, navigation }: ScreenProps<"Tra
   }
 
   function printLabels(): void {
-    runTask(() => printer.printHtml(renderPage()), {
+    runTask(() => printer.printHtml(renderPage(), getPageSize(stock)), {
       context: "printLabels",
       failureMessage: t("printFailed"),
     });
   }
 
   function shareLabels(): void {
-    runTask(() => printer.shareHtmlAsPdf(renderPage(), `tray-labels-${today}.pdf`), {
+    runTask(() => printer.shareHtmlAsPdf(renderPage(), `tray-labels-${today}.pdf`, getPageSize(stock)), {
       context: "shareLabels",
       failureMessage: t("shareFailed"),
     });

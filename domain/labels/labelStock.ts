@@ -20,6 +20,16 @@ export const LABEL_STOCKS: Record<PaperName, LabelStock> = {
   a4: { pageWidth: 210, pageHeight: 297, labelWidth: 99.1, labelHeight: 38.1, columnGap: 2.5 },
 };
 
+const POINTS_PER_MILLIMETER = 72 / 25.4;
+
+/** In whole points, because Android's print options are integers. */
+export function getPageSize({ pageWidth, pageHeight }: LabelStock): { width: number; height: number } {
+  return {
+    width: Math.round(pageWidth * POINTS_PER_MILLIMETER),
+    height: Math.round(pageHeight * POINTS_PER_MILLIMETER),
+  };
+}
+
 const LETTER_REGION_PATTERN = /-(US|CA|MX|PR|PH|CL|CO|CR|GT|NI|PA|SV|VE|BZ)(-|$)/;
 
 export function getDefaultPaper(languageTag: string): PaperName {

@@ -44,18 +44,18 @@ export const deviceMailer: Mailer = {
 };
 
 export const devicePrinter: Printer = {
-  printHtml: async (html) => {
+  printHtml: async (html, pageSize) => {
     const { printAsync } = await import("expo-print");
     try {
-      await printAsync({ html });
+      await printAsync({ html, ...pageSize });
     } catch (error) {
       const isCanceled = error instanceof Error && "code" in error && error.code === PRINT_CANCELED_CODE;
       if (!isCanceled) throw error;
     }
   },
-  shareHtmlAsPdf: async (html, fileName) => {
+  shareHtmlAsPdf: async (html, fileName, pageSize) => {
     const { printToFileAsync } = await import("expo-print");
-    const { uri } = await printToFileAsync({ html });
+    const { uri } = await printToFileAsync({ html, ...pageSize });
     const namedFile = createCacheFile(fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareUri(namedFile.uri, "application/pdf");

@@ -126,6 +126,14 @@ describe("print", () => {
     await expect(devicePrinter.printHtml("<p>Label</p>")).resolves.toBeUndefined();
   });
 
+  test("passes pageSize to the print dialog", async () => {
+    jest.mocked(printAsync).mockResolvedValue();
+
+    await devicePrinter.printHtml("<p>Label</p>", { width: 595, height: 842 });
+
+    expect(printAsync).toHaveBeenLastCalledWith({ html: "<p>Label</p>", width: 595, height: 842 });
+  });
+
   test("rejects when the print job fails", async () => {
     jest.mocked(printAsync).mockRejectedValue(createCodedError("ERR_PRINTING_JOB_FAILED"));
 
