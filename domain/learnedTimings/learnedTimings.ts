@@ -1,4 +1,5 @@
-import { addDays, compareDates, countDaysBetween, type LocalDate } from "@/domain/dates/localDate";
+import { addDays, compareDates, type LocalDate } from "@/domain/dates/localDate";
+import { countDaysToHarvest, getUpperMedian } from "@/domain/learnedTimings/daysToHarvest";
 import { getFirstHarvestDate } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
 import { staysDarkUntilHarvest } from "@/domain/plantings/schedule";
@@ -22,18 +23,13 @@ export function listRecentDaysToHarvest(plantings: readonly Planting[], today: L
   for (const planting of plantings) {
     const date = getFirstHarvestDate(planting);
     if (date === undefined || date < minimumDate) continue;
-    const dayCount = countDaysBetween(planting.plantDate, date);
-    if (dayCount >= 1 && dayCount <= MAX_DAY_COUNT) samples.push({ date, dayCount });
+    const dayCount = countDaysToHarvest(planting.plantDate, date);
+    if (dayCount !== undefined) samples.push({ date, dayCount });
   }
   return samples
     .sort((first, second) => compareDates(second.date, first.date))
     .slice(0, MAX_SAMPLE_COUNT)
     .map((sample) => sample.dayCount);
-}
-
-/** For an even count, returns the higher of the two middle values, so that the result is a whole day. */
-function getUpperMedian(values: readonly number[]): number | undefined {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
 }
 
 /** Keeps the window's length. The covered days change only to end by `harvestMinDays`, or to stay dark until it. */
