@@ -45,7 +45,7 @@ export default function InsightsScreen({ navigation }: ScreenProps<"Insights">):
           <View className="px-5 pb-3">
             <VarietyCard
               insights={item}
-              onPress={() => navigation.navigate("VarietyInsights", { varietyId: item.varietyId })}
+              onPress={() => navigation.navigate("VarietyInsights", { varietyId: item.varietyId, period })}
             />
           </View>
         )}

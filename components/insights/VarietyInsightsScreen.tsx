@@ -14,7 +14,6 @@ import { NoOutcomes, NoOutcomesInPeriod } from "@/components/insights/NoOutcomes
 import { PeriodChoice } from "@/components/insights/PeriodChoice";
 import type { ScreenProps } from "@/components/navigation/routes";
 import { ProductPicture } from "@/components/orders/ProductPicture";
-import type { InsightPeriod } from "@/domain/insights/period";
 import { selectVarietyInsights, selectVarietyOutcomeSummary } from "@/store/insights/insightSelectors";
 
 export default function VarietyInsightsScreen({
@@ -23,7 +22,7 @@ export default function VarietyInsightsScreen({
 }: ScreenProps<"VarietyInsights">): ReactElement {
   const { t } = useTranslation("insights");
   const { varietyId } = route.params;
-  const [period, setPeriod] = useState<InsightPeriod>("allTime");
+  const [period, setPeriod] = useState(route.params.period ?? "allTime");
   const allTimeInsights = useAppSelector((state) => selectVarietyInsights(state, "allTime", varietyId));
   const insights = useAppSelector((state) => selectVarietyInsights(state, period, varietyId));
   const summary = useAppSelector((state) => selectVarietyOutcomeSummary(state, period, varietyId));

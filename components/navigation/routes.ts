@@ -2,6 +2,7 @@ import { type NavigatorScreenParams, useNavigation } from "@react-navigation/nat
 import type { StackNavigationProp, StackScreenProps } from "@react-navigation/stack";
 
 import type { LocalDate } from "@/domain/dates/localDate";
+import type { InsightPeriod } from "@/domain/insights/period";
 
 export type GuideTopic =
   "supplies" | "sowing" | "covering" | "lightAndWater" | "harvest" | "foodSafety" | "troubleshooting";
@@ -39,7 +40,7 @@ export type StackParams = {
   SowingPlan: undefined;
   RackSpace: undefined;
   Insights: undefined;
-  VarietyInsights: { varietyId: string };
+  VarietyInsights: { varietyId: string; period?: InsightPeriod };
   TrayLabels: { plantingId?: string } | undefined;
   ScanLabel: undefined;
   Spreadsheets: undefined;
