@@ -8,6 +8,7 @@ import { FileChoice } from "@/components/spreadsheets/FileChoice";
 import { ImportResult } from "@/components/spreadsheets/ImportResult";
 import { PreviewView } from "@/components/spreadsheets/PreviewView";
 import type { SheetKind } from "@/domain/spreadsheets/columns";
+import { hasOpenPlantings } from "@/domain/spreadsheets/importPlan";
 import type { ImportPreview } from "@/domain/spreadsheets/importTypes";
 import type { Table } from "@/domain/spreadsheets/table";
 import { offerNotificationsAfterSave } from "@/store/notifications/permissionThunks";
@@ -34,7 +35,7 @@ export default function ImportSpreadsheetScreen(): ReactElement {
       receipt: dispatch(confirmImport(preview)),
     });
     haptics.playSuccess();
-    if (kind === "plantings") void dispatch(offerNotificationsAfterSave());
+    if (hasOpenPlantings(preview)) void dispatch(offerNotificationsAfterSave());
   }
 
   function undoImport(receipt: ChangeReceipt): void {

@@ -11,14 +11,17 @@ import { SwitchRow } from "@/components/common/SwitchRow";
 import { ColumnFields } from "@/components/spreadsheets/ColumnFields";
 import type { PreviewProps } from "@/components/spreadsheets/previewProps";
 import { QuestionCard } from "@/components/spreadsheets/QuestionCard";
-import { SHEET_KINDS } from "@/domain/spreadsheets/columns";
+import { findColumnField, SHEET_KINDS } from "@/domain/spreadsheets/columns";
 import { countPastPlantings, createDefaultChoices, listUsedColumns } from "@/domain/spreadsheets/importPlan";
-import { describeMissingFields } from "@/store/spreadsheets/importText";
+import { describeMissingFields, shortenCell } from "@/store/spreadsheets/importText";
 
 export function PreviewOptions({ table, preview, choices, onChange }: PreviewProps): ReactElement {
   const { t } = useTranslation("spreadsheets");
   const pastCount = useMemo(() => countPastPlantings(preview), [preview]);
   const usedColumns = useMemo(() => listUsedColumns(table), [table]);
+  const ignoredHeadings = usedColumns
+    .filter(({ index }) => findColumnField(choices.columns, index) === undefined)
+    .map(({ heading, index }) => shortenCell(heading) || t("preview.unnamedColumn", { number: index + 1 }));
 
   return (
     <View className="gap-3 px-5 pb-2.5">
@@ -46,10 +49,11 @@ export function PreviewOptions({ table, preview, choices, onChange }: PreviewPro
           icon="table-column"
           tone="accent"
           title={t("preview.columns")}
-          subtitle={t("preview.columnsMatched", {
-            matched: Object.keys(choices.columns).length,
-            total: usedColumns.length,
-          })}
+          subtitle={
+            ignoredHeadings.length === 0
+              ? t("preview.allColumnsMatched")
+              : t("preview.ignoredColumns", { headings: ignoredHeadings.join(", ") })
+          }
           isInitiallyExpanded={preview.missingFields.length > 0}
         >
           <ColumnFields usedColumns={usedColumns} choices={choices} onChange={onChange} />

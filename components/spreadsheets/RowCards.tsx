@@ -45,6 +45,7 @@ function PlantingSummary({ planting }: { planting: Planting }): ReactElement {
           t("steps:trayCount", { count: planting.trayCount }),
           planting.trayLabel,
         ],
+        [t("preview.seedPerTray", { weight: formatWeight(planting.seedGramsPerTray) })],
         [outcome, yieldGrams !== undefined && formatWeight(yieldGrams)],
       )}
     />

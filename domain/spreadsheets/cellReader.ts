@@ -207,7 +207,7 @@ export class CellReader {
   private getColumnUnit(field: Field, defaultUnit: Unit): Unit | undefined {
     if (!this.columnUnits.has(field)) {
       const { dimension } = UNITS[defaultUnit];
-      const headingUnit = findHeadingUnit(this.getHeading(field), dimension);
+      const headingUnit = findHeadingUnit(this.getHeading(field), defaultUnit);
       this.columnUnits.set(field, headingUnit ?? (dimension === "weight" ? undefined : defaultUnit));
     }
     return this.columnUnits.get(field);

@@ -3,6 +3,22 @@ import { normalizeText } from "@/domain/text/search";
 export const SHEET_KINDS = ["plantings", "varieties"] as const;
 export type SheetKind = (typeof SHEET_KINDS)[number];
 
+export const VARIETY_FIELDS = [
+  "name",
+  "scientificName",
+  "presoakHours",
+  "germinationDays",
+  "stackDays",
+  "blackoutDays",
+  "harvestMinDays",
+  "harvestMaxDays",
+  "seedingRateGPer1020",
+  "typicalYieldGPer1020",
+  "difficulty",
+  "flavorNotes",
+  "tips",
+] as const;
+
 export const FIELDS_BY_KIND = {
   plantings: [
     "name",
@@ -20,23 +36,7 @@ export const FIELDS_BY_KIND = {
     "totalSeedGrams",
     "details",
   ],
-  varieties: [
-    "name",
-    "cultivar",
-    "scientificName",
-    "presoakHours",
-    "germinationDays",
-    "stackDays",
-    "blackoutDays",
-    "harvestMinDays",
-    "harvestMaxDays",
-    "seedingRateGPer1020",
-    "typicalYieldGPer1020",
-    "difficulty",
-    "flavorNotes",
-    "tips",
-    "details",
-  ],
+  varieties: [...VARIETY_FIELDS, "cultivar", "details"],
 } as const;
 
 export type Field = (typeof FIELDS_BY_KIND)[SheetKind][number];
@@ -87,7 +87,7 @@ const RULES_BY_KIND: Record<SheetKind, readonly HeadingRule[]> = {
     ],
     [
       "yieldGrams",
-      /^(?:total |actual |net )?(?:yield|(?:harvest(?:ed)?|cut) (?:weight|wt|yield|amount|g|grams|oz|lbs?|kg)\b|weight$|grams$|ounces$)/,
+      /^(?:total |actual |net )?(?:yield|(?:harvest(?:ed)?|cut) (?:weight|wt|yield|amount|g|grams|oz|lbs?|kg)\b|weight$|(?:grams|ounces|pounds|oz|lbs?|kg)(?: harvested| cut)?$)/,
     ],
     ["harvestedOn", /^(?:harvest|harvested|cut)$/],
     [

@@ -4,7 +4,7 @@ import { getOutcomeKind, isLoss, listOutcomes, type OutcomeKind } from "@/domain
 import type { LossReason, Planting } from "@/domain/plantings/planting";
 import { getStatus, type PlantingStatus } from "@/domain/plantings/status";
 import type { SeedSource } from "@/domain/seeds/seedSource";
-import type { Field } from "@/domain/spreadsheets/columns";
+import { type Field, VARIETY_FIELDS } from "@/domain/spreadsheets/columns";
 import type { Cell } from "@/domain/spreadsheets/csv";
 import type { Variety } from "@/domain/varieties/variety";
 import type { VarietyPreference } from "@/domain/varieties/varietyPreference";
@@ -34,22 +34,6 @@ export const HARVEST_COLUMNS = [
   "daysToHarvest",
   "trayLabel",
   "lotNumber",
-] as const;
-
-const VARIETY_FIELDS = [
-  "name",
-  "scientificName",
-  "presoakHours",
-  "germinationDays",
-  "stackDays",
-  "blackoutDays",
-  "harvestMinDays",
-  "harvestMaxDays",
-  "seedingRateGPer1020",
-  "typicalYieldGPer1020",
-  "difficulty",
-  "flavorNotes",
-  "tips",
 ] as const;
 
 export const VARIETY_COLUMNS = [...VARIETY_FIELDS, "details"] as const;

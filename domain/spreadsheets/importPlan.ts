@@ -1,3 +1,4 @@
+import { isFinished } from "@/domain/plantings/harvests";
 import type { UserRecordLists } from "@/domain/records/collections";
 import { CellReader } from "@/domain/spreadsheets/cellReader";
 import {
@@ -96,6 +97,10 @@ export function listOpenQuestions({ questions }: ImportPreview, { answers }: Imp
 export function countPastPlantings({ addedRows }: ImportPreview): number {
   return addedRows.filter(({ notes }) => notes.includes("assumedHarvest") || notes.includes("overdue"))
     .length;
+}
+
+export function hasOpenPlantings({ addedRows }: ImportPreview): boolean {
+  return addedRows.some((row) => "planting" in row && !isFinished(row.planting));
 }
 
 export interface UsedColumn {

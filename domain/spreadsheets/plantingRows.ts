@@ -127,8 +127,8 @@ export function createPlantingRowReader(
     }
     const name = reader.readName(row);
     if (name === "") throw new RowError({ reason: "missingValue", field: "name" });
-    const values = readPlantingValues(reader, row);
     const variety = findVariety(name);
+    const values = readPlantingValues(reader, row);
     if (variety === undefined) throw new RowError({ reason: "unknownCrop", field: "name", cell: name });
     return buildPlanting(row, variety, values, exported?.id);
   };

@@ -5,7 +5,7 @@ import { normalizeHeading } from "@/domain/spreadsheets/columns";
 export const DECIMAL_SEPARATORS = [".", ","] as const;
 export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
-export type Dimension = "weight" | "duration" | "count";
+type Dimension = "weight" | "duration" | "count";
 
 /** `factor` converts to grams, hours or trays. */
 export const UNITS = {
@@ -16,7 +16,7 @@ export const UNITS = {
   minute: { dimension: "duration", factor: 1 / 60, pattern: /^(?:mins?|minutes?)$/ },
   hour: { dimension: "duration", factor: 1, pattern: /^(?:h|hrs?|hours?)$/ },
   day: { dimension: "duration", factor: 24, pattern: /^(?:d|days?)$/ },
-  week: { dimension: "duration", factor: 7 * 24, pattern: /^(?:w|wks?|weeks?)$/ },
+  week: { dimension: "duration", factor: 7 * 24, pattern: /^(?:wks?|weeks?)$/ },
   tray: { dimension: "count", factor: 1, pattern: /^(?:x|trays?|flats?)$/ },
 } satisfies Record<string, { dimension: Dimension; factor: number; pattern: RegExp }>;
 
@@ -37,7 +37,8 @@ export type QuantityResult = Quantity | { error: "numberInvalid" | "numberAmbigu
 const INVALID = { error: "numberInvalid" } as const;
 const MAX_QUANTITY_LENGTH = 50;
 const EXPONENT_NUMBER = /^\s*\d(?:[.,]\d+)?e[+-]?\d+\s*$/i;
-const APPROXIMATION_PREFIX = /^(?:~|≈|about|approx\.?|ca\.?) ?/;
+/** The words around the amount in "about 25", "10+ days" and "Yes (8 hrs)". */
+const QUALIFIERS = /^(?:~|≈|about|approx\.?|ca\.?|yes[ ,:(–-]*) ?|\+(?!\s?\d)|\)$/g;
 const PER_TRAY_SUFFIX = / ?(?:\/|per) ?(?:(?:1020|10x20)(?: tray| flat)?|tray|flat)$/;
 const RANGE_SEPARATOR = / ?(?:[-‐–—−~]|\bto\b) ?/;
 const AMOUNT_AND_UNIT = /^([\d.,'’/ ]*\d\.?) ?(?:([a-z]+)\.?)?$/;
@@ -52,11 +53,17 @@ export function isUnitName(cell: string): boolean {
   return findUnit(normalizeHeading(cell)) !== undefined;
 }
 
-/** Returns the unit of `dimension` that `heading` names, unless it names several. */
-export function findHeadingUnit(heading: string, dimension: Dimension): Unit | undefined {
-  const units = new Set(normalizeHeading(heading).split(" ").map(findUnit));
-  const matches = [...units].filter((unit) => unit !== undefined && UNITS[unit].dimension === dimension);
-  return matches.length === 1 ? matches[0] : undefined;
+/** Returns the unit that `heading` names for a value stored in `targetUnit`, unless it names several. */
+export function findHeadingUnit(heading: string, targetUnit: Unit): Unit | undefined {
+  // "Min" means minimum in "Min soak", and in any heading for days.
+  const words = normalizeHeading(heading)
+    .split(" ")
+    .filter((word, index) => word !== "min" || (index > 0 && targetUnit === "hour"));
+  const { dimension } = UNITS[targetUnit];
+  const units = [...new Set(words.map(findUnit))].filter(
+    (unit) => unit && UNITS[unit].dimension === dimension,
+  );
+  return units.length === 1 ? units[0] : undefined;
 }
 
 function parseAmount(text: string, decimalSeparator?: DecimalSeparator): ReturnType<typeof parseDecimal> {
@@ -94,7 +101,7 @@ export function parseQuantity(cell: string, decimalSeparator?: DecimalSeparator)
     .replace(/\s+/g, " ")
     .trim()
     .toLowerCase()
-    .replace(APPROXIMATION_PREFIX, "");
+    .replace(QUALIFIERS, "");
   const range = text.replace(PER_TRAY_SUFFIX, "");
   const terms = range.split(RANGE_SEPARATOR).map((term) => parseTerm(term, decimalSeparator));
   const [first, last = first] = terms;

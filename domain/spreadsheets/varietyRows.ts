@@ -4,7 +4,7 @@ import { toLocalInstant } from "@/domain/dates/localDate";
 import { listChangedTimingFields } from "@/domain/newPlanting/preferenceChanges";
 import { seedGramsSchema } from "@/domain/plantings/planting";
 import type { CellReader } from "@/domain/spreadsheets/cellReader";
-import { createCropMatcher } from "@/domain/spreadsheets/cropMatching";
+import { createCropMatcher, getCropKey } from "@/domain/spreadsheets/cropMatching";
 import { formatCell } from "@/domain/spreadsheets/csv";
 import { applyPreference, listVarietyCells } from "@/domain/spreadsheets/exportRows";
 import { createImportId } from "@/domain/spreadsheets/importId";
@@ -65,10 +65,21 @@ export function createVarietyRowReader(
   const storedByNameKey = new Map(
     context.varieties.map((variety) => [getVarietyNameKey(variety.name), variety]),
   );
+  const bundledByCropKey = new Map(
+    context.varieties
+      .filter(({ isCustom }) => !isCustom)
+      .map((variety) => [getCropKey(variety.name), variety]),
+  );
   const storedIds = new Set(context.varieties.map(({ id }) => id));
   const fileNameKeys = new Set<string>();
   const exportedIds = new Set<string>();
   const updatedAt = toLocalInstant(context.today, "00:00").toISOString();
+
+  /** "Dun pea" and "Pea, Dun" take their typical figures from "Pea". */
+  function findRelative(name: string): Variety | undefined {
+    const [crop = name] = name.split(/\s*[,(]| - /);
+    return matchCrop(name) ?? matchCrop(crop) ?? matchCrop(crop.slice(crop.lastIndexOf(" ") + 1));
+  }
 
   function validateFigures(row: TableRow, given: RowFigures, typical: Figures): Figures {
     if ([...FIGURE_FIELDS, "typicalYieldGPer1020" as const].every((field) => given[field] === undefined)) {
@@ -171,7 +182,7 @@ export function createVarietyRowReader(
     if (stored?.isCustom === false) return readPreference(row, stored);
     const id = exported?.variety.id ?? createImportId(nameKey);
     if (stored !== undefined || storedIds.has(id)) throw new RowError({ reason: "alreadyPresent" });
-    if (exported === undefined) return readCustomVariety(row, id, name, matchCrop(name));
+    if (exported === undefined) return readCustomVariety(row, id, name, findRelative(name));
 
     const { variety, preference } = exported;
     const isUnedited = listVarietyCells(applyPreference(variety, preference)).every(
@@ -184,7 +195,10 @@ export function createVarietyRowReader(
     const exported = readExportedVariety(row);
     const name = exported ? reader.readRawText(row, "name") : reader.readName(row);
     if (name === "") throw new RowError({ reason: "missingValue", field: "name" });
-    const nameKey = getVarietyNameKey(name);
+    // "Peas" and "Rambo radish" are the handbook's "Pea" and "Radish, Rambo", unless a variety has that exact name.
+    const hasExactName = exported !== undefined || storedByNameKey.has(getVarietyNameKey(name));
+    const bundled = hasExactName ? undefined : bundledByCropKey.get(getCropKey(name));
+    const nameKey = getVarietyNameKey(bundled?.name ?? name);
     if (fileNameKeys.has(nameKey)) throw new RowError({ reason: "duplicateName" });
     // A name is claimed even by a skipped row, or a second import would add the row that repeats it.
     fileNameKeys.add(nameKey);

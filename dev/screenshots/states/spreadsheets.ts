@@ -53,8 +53,8 @@ const states: ScreenState[] = [
     name: "spreadsheets-done",
     scenario: "home",
     open: async (page) => {
-      await pickFile(page, readSample("plantings.csv"));
-      await page.getByRole("button", { name: "Add 6 plantings" }).click();
+      await pickFile(page, readSample("varieties.csv"));
+      await page.getByRole("button", { name: "Add 5 varieties" }).click();
     },
   },
 ];

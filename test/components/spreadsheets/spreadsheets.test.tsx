@@ -41,7 +41,7 @@ test("blocks the import until the date order is answered", async () => {
   const { store, user } = await pickFile("Crop,Sow date\nRadish,03/04/2026");
   expect(screen.getByRole("button", { name: "Answer the question first" })).toBeDisabled();
 
-  await user.press(screen.getByRole("radio", { name: /Day first/ }));
+  await user.press(screen.getByRole("radio", { name: /Apr 3, 2026/ }));
   await user.press(screen.getByRole("button", { name: "Add 1 planting" }));
 
   expect(selectAllPlantings(store.getState())).toMatchObject([{ plantDate: "2026-04-03" }]);

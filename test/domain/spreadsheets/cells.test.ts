@@ -109,6 +109,8 @@ describe("parseQuantity", () => {
     ["1/4 lb", 0.25, 0.25, "lb"],
     ["1½ lbs", 1.5, 1.5, "lb"],
     ["1 lb 4 oz", 20, 20, "oz"],
+    ["Yes (6-8 hrs)", 6, 8, "hour"],
+    ["10+ days", 10, 10, "day"],
     ["8-12", 8, 12, undefined],
     ["8–12 D", 8, 12, "day"],
     ["8 to 12 hrs", 8, 12, "hour"],

@@ -224,6 +224,21 @@ describe("varieties", () => {
     ]);
   });
 
+  test("takes the missing figures from a related handbook variety", async () => {
+    const [variety] = (await previewContent("Crop,Days to harvest\nChina Rose radish,9-11")).records;
+    expect(variety).toMatchObject({ isCustom: true, stackDays: 3, blackoutDays: 2, harvestMinDays: 9 });
+  });
+
+  test("matches a handbook name in another word order", async () => {
+    const { records } = await previewContent("Crop,Days to harvest\nRambo radish,9-13");
+    expect(records).toMatchObject([{ id: "radish-rambo", isCustom: false }]);
+  });
+
+  test("tells a minimum from minutes in a heading", async () => {
+    const { records } = await previewContent("Crop,Soak (min),Min harvest,Max harvest\nMoon beans,120,8,12");
+    expect(records).toMatchObject([{ presoakHours: 2, harvestMinDays: 8, harvestMaxDays: 12 }]);
+  });
+
   test("plants a rate above 200 g in full", async () => {
     const { store } = await createTestStore();
     await importContent(store, "Crop,Seed Weight (gm),Soaking Time\nMoon beans,340,8 to 12 hrs");
