@@ -11,7 +11,7 @@ const HEADER_SEARCH_ROW_COUNT = 20;
 const DELIMITERS = [",", ";", "\t", "|"];
 
 /** Zip (.xlsx, .ods, .numbers), PDF, or the NUL bytes that other binary headers contain. */
-const BINARY_START = /^(?:PK\p{Cc}|%PDF|[^\n\r]{0,32}\0)/u;
+const BINARY_START = /^(?:PK\p{Cc}|%PDF|.{0,32}\0)/su;
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*[\r\n]/i;
 
 export type FileRefusal = "tooLarge" | "tooManyRows" | "binary" | "noTable" | "brokenQuotes";
