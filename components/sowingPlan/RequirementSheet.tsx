@@ -92,9 +92,7 @@ export function RequirementSheet({ requirement, onEditYield, onClose }: Requirem
   const { formatDate } = useFormatters();
   const { formatAmount, formatTrays } = useOrderText();
   const { crop, demand, deliveryDate } = requirement;
-  const plantings = [...requirement.supplies, ...requirement.mistimedSupplies].map(
-    (supply) => supply.planting,
-  );
+  const supplies = [...requirement.supplies, ...requirement.mistimedSupplies];
 
   return (
     <Sheet
@@ -122,17 +120,17 @@ export function RequirementSheet({ requirement, onEditYield, onClose }: Requirem
           ))}
         </Card>
       </Section>
-      {plantings.length > 0 && (
+      {supplies.length > 0 && (
         <Section title={t("arithmetic.plantings")}>
           <Card padding="rows">
-            {plantings.map(({ id, trayCount, plantDate, trayLabel }) => (
+            {supplies.map(({ planting: { id, trayCount, plantDate, trayLabel } }, index) => (
               <ListRow
                 key={id}
                 title={t("arithmetic.planting", {
                   trays: formatTrays(trayCount),
                   date: formatDate(plantDate),
                 })}
-                subtitle={trayLabel}
+                subtitle={index < requirement.supplies.length ? trayLabel : t("arithmetic.mistimed")}
                 onPress={() => {
                   onClose();
                   navigation.navigate("PlantingDetail", { plantingId: id });

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 
+import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Tag } from "@/components/common/Tag";
@@ -13,7 +14,7 @@ import { useOrderText } from "@/components/orders/useOrderText";
 import { CropSummary } from "@/components/sowingPlan/CropSummary";
 import { getSchedule } from "@/domain/plantings/schedule";
 import type { Stock } from "@/domain/sowingPlan/stock";
-import { isUnsown, removeSpareTrays } from "@/domain/sowingPlan/spareTrays";
+import { findMissedDeliveryDate, isUnsown, removeSpareTrays } from "@/domain/sowingPlan/spareTrays";
 import { selectToday } from "@/store/clock/todaySlice";
 import { dropSurplusTrays } from "@/store/sowingPlan/sowingPlanThunks";
 
@@ -27,6 +28,7 @@ export function SurplusCard({ surplus }: { surplus: Stock }): ReactElement {
   const { planting } = surplus;
   const canChange = isUnsown(planting, useAppSelector(selectToday));
   const { harvestStart, harvestEnd } = getSchedule(planting).dates;
+  const missedDate = findMissedDeliveryDate(surplus);
   const reduced = removeSpareTrays(surplus);
   const amount = t("surplus.amount", {
     spare: formatNumber(surplus.trayCount),
@@ -57,7 +59,13 @@ export function SurplusCard({ surplus }: { surplus: Stock }): ReactElement {
               ? t("surplus.unsown", { date: formatDate(planting.plantDate) })
               : t("surplus.sown", { range: formatDateRange(harvestStart, harvestEnd) })
           }
-        />
+        >
+          <AppText variant="caption" color="textMuted">
+            {missedDate === undefined
+              ? t("surplus.unneeded")
+              : t("surplus.missed", { date: formatDate(missedDate) })}
+          </AppText>
+        </CropSummary>
       </Pressable>
       {canChange && (
         <Button

@@ -13,6 +13,13 @@ export function listSurpluses({ spareStocks }: SowingPlan): Stock[] {
     .sort((first, second) => compareDates(second.planting.plantDate, first.planting.plantDate));
 }
 
+/** Returns the first delivery that is allocated to `stock` and falls outside its harvest window. */
+export function findMissedDeliveryDate({ planting, managedAllocations }: Stock): LocalDate | undefined {
+  return managedAllocations
+    .map(({ deliveryDate }) => deliveryDate)
+    .find((deliveryDate) => !isInHarvestWindow(planting, deliveryDate));
+}
+
 /** Whether no seed has been soaked or sown, so that the tray count can still change. */
 export function isUnsown(planting: Planting, today: LocalDate): boolean {
   return (

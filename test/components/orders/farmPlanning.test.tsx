@@ -87,9 +87,16 @@ describe("sowing plan", () => {
     expect(screen.getByRole("button", { name: "Nothing to create" })).toBeDisabled();
   });
 
-  test("names the first day over the rack's capacity", async () => {
+  test("names the first day over the rack's capacity, also once the plantings exist", async () => {
     const records = { orders: [buildOrder()], varietyPreferences: [buildYieldPreference()] };
-    await openScreen("SowingPlan", undefined, { ...records, settings: { rackSlotCount: 3 } });
+    const { pressControl } = await openScreen("SowingPlan", undefined, {
+      ...records,
+      settings: { rackSlotCount: 3 },
+    });
+    expect(screen.getByText("Over rack capacity on Sun, Sep 13")).toBeOnTheScreen();
+
+    await pressControl("Create 1 planting");
+
     expect(screen.getByText("Over rack capacity on Sun, Sep 13")).toBeOnTheScreen();
   });
 

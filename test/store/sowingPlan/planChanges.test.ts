@@ -1,5 +1,7 @@
 import { addHarvest, addLoss } from "@/domain/plantings/harvests";
+import { shiftOpenEvents } from "@/domain/plantings/scheduleEdits";
 import { getShortfallCause } from "@/domain/sowingPlan/requirement";
+import { findMissedDeliveryDate } from "@/domain/sowingPlan/spareTrays";
 import { selectUpcomingDeliveries } from "@/store/orders/orderSelectors";
 import { saveBlend, saveOrder } from "@/store/orders/orderThunks";
 import { undoChange } from "@/store/records/recordThunks";
@@ -135,9 +137,21 @@ describe("a changed planting", () => {
 
   test("that is delayed past the delivery is a shortfall and a surplus", async () => {
     const plan = await createAcceptedPlanStore(AFTER_SOWING);
-    plan.editPlanting((planting) => ({ ...planting, eventOffsetDays: { harvestStart: 1, harvestEnd: 1 } }));
+    plan.editPlanting((planting) => shiftOpenEvents(planting, 1));
     expect(plan.getShortfalls().map(getShortfallCause)).toEqual(["mistimed"]);
     expect(plan.getSurpluses()).toMatchObject([{ trayCount: 4 }]);
+  });
+
+  test("that is delayed names the delivery that it misses", async () => {
+    const plan = await createAcceptedPlanStore(AFTER_SOWING);
+    plan.editPlanting((planting) => shiftOpenEvents(planting, 1));
+    expect(plan.getSurpluses().map(findMissedDeliveryDate)).toEqual(["2026-09-16"]);
+  });
+
+  test("that is delayed counts again once it is cut in time", async () => {
+    const plan = await createAcceptedPlanStore("2026-09-15");
+    plan.editPlanting((planting) => addHarvest(shiftOpenEvents(planting, 1), buildCut(4, 1100)));
+    expect(plan.getShortfalls()).toEqual([]);
   });
 
   test("that is replaced in time hands over its allocations", async () => {
