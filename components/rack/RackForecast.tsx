@@ -21,7 +21,7 @@ export function RackForecast({ days, slotCount }: RackForecastProps): ReactEleme
   const { t } = useTranslation("rack");
   const { formatDate, formatShortDate, formatNumber } = useFormatters();
   const peakDay = findPeakDay(days);
-  const firstFullDay = days.find((day) => isOverCapacity(day, slotCount));
+  const firstDayOverCapacity = days.find((day) => isOverCapacity(day, slotCount));
   const limit =
     slotCount === null
       ? undefined
@@ -40,7 +40,7 @@ export function RackForecast({ days, slotCount }: RackForecastProps): ReactEleme
 
   return (
     <>
-      {firstFullDay && <OverCapacityBanner day={firstFullDay} />}
+      {firstDayOverCapacity && <OverCapacityBanner day={firstDayOverCapacity} />}
       <Card className="gap-1">
         <AppText weight="semibold" isHeading>
           {t("chartTitle")}

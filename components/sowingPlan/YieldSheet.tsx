@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
+import { FormSheet } from "@/components/common/FormSheet";
 import { FormTextField } from "@/components/common/FormTextField";
-import { Sheet } from "@/components/common/Sheet";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppDispatch } from "@/components/hooks/useStore";
 import { formatWeightInput } from "@/domain/numbers/numberInput";
@@ -26,7 +26,7 @@ export function YieldSheet({
   const dispatch = useAppDispatch();
   const { weightUnit } = useFormatters();
   const enteredGrams = crops.map(getEnteredGramsPerTray);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: {
       yields: enteredGrams.map((grams) => ({ amount: formatWeightInput(grams, weightUnit) })),
     },
@@ -41,8 +41,8 @@ export function YieldSheet({
   });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      isDirty={formState.isDirty}
       title={t("yield.title")}
       onClose={onClose}
       footer={<Button label={t("yield.save")} onPress={() => void submitForm()} />}
@@ -58,6 +58,6 @@ export function YieldSheet({
           suffix={weightUnit}
         />
       ))}
-    </Sheet>
+    </FormSheet>
   );
 }

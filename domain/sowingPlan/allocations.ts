@@ -91,7 +91,7 @@ function takeAllocations(portions: Portion[], quota: Amount, deliveryDate: strin
   return allocations;
 }
 
-function exceedsAmount(amount: Amount, limit: Amount): boolean {
+export function exceedsAmount(amount: Amount, limit: Amount): boolean {
   return (
     amount.grams - limit.grams > MIN_MISMATCH_GRAMS || amount.trayCount - limit.trayCount > FLOAT_TOLERANCE
   );

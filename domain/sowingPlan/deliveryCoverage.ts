@@ -1,12 +1,10 @@
 import type { LocalDate } from "@/domain/dates/localDate";
-import { FLOAT_TOLERANCE } from "@/domain/numbers/roundUp";
 import { listScheduledDates } from "@/domain/orders/deliveries";
 import type { Order } from "@/domain/orders/order";
 import type { Portion } from "@/domain/orders/portions";
-import { listSuppliedAllocations, sumAllocations } from "@/domain/sowingPlan/allocations";
+import { exceedsAmount, listSuppliedAllocations, sumAllocations } from "@/domain/sowingPlan/allocations";
 import { calculateCoveredAmount, hasShortage, type Requirement } from "@/domain/sowingPlan/requirement";
 import type { SowingPlan } from "@/domain/sowingPlan/sowingPlan";
-import type { Amount } from "@/domain/sowingPlan/supply";
 
 const UPCOMING_DELIVERY_COUNT = 6;
 
@@ -17,18 +15,15 @@ export interface UpcomingDelivery {
   varietyNames: string[];
 }
 
-function isAtMost(amount: Amount, limit: Amount): boolean {
-  return (
-    amount.grams <= limit.grams + FLOAT_TOLERANCE && amount.trayCount <= limit.trayCount + FLOAT_TOLERANCE
-  );
-}
-
 /** In a shortage, a customer is served only if allocated in full from trays that can give all their allocations. */
 function isServed(requirement: Requirement, portion: Portion): boolean {
   if (!hasShortage(requirement)) return true;
   const allocations = listSuppliedAllocations(requirement);
   const own = sumAllocations(allocations.filter(({ orderId }) => orderId === portion.orderId));
-  return isAtMost(portion, own) && isAtMost(sumAllocations(allocations), calculateCoveredAmount(requirement));
+  return (
+    !exceedsAmount(portion, own) &&
+    !exceedsAmount(sumAllocations(allocations), calculateCoveredAmount(requirement))
+  );
 }
 
 function describeDelivery(order: Order, date: LocalDate, plan: SowingPlan): UpcomingDelivery {

@@ -7,6 +7,7 @@ import { type Amount, type DeliverySupply, drawFromSupplies } from "@/domain/sow
 
 /** One variety for one delivery day: what is ordered, what grows for it, and what is missing. */
 export interface Requirement {
+  /** "deliveryDate:varietyId", so that ids sort by date. */
   id: string;
   crop: Crop;
   deliveryDate: LocalDate;

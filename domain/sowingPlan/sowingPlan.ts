@@ -1,4 +1,4 @@
-import { addDays, compareDates, DAYS_PER_WEEK, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
+import { addDays, DAYS_PER_WEEK, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
 import { roundUp } from "@/domain/numbers/roundUp";
 import type { Blend } from "@/domain/orders/blend";
 import { listDeliveryDates } from "@/domain/orders/deliveries";
@@ -104,7 +104,7 @@ export function createSowingPlan(input: PlanInput): SowingPlan {
 
   return {
     today,
-    requirements: requirements.sort((first, second) => compareDates(first.id, second.id)),
+    requirements: requirements.sort((first, second) => (first.id < second.id ? -1 : 1)),
     spareStocks: stocks.filter((stock) => stock.trayCount > 0),
     incompleteOrders: [...ordersById.values()].filter(
       (order) => isIncomplete(order, input) && listDeliveryDates(order, today, lastDate).length > 0,
