@@ -113,7 +113,7 @@ export function createFormatters(options: FormatOptions): Formatters {
         : `${formatNumber(grams / GRAMS_PER_KILOGRAM, 2)} kg`;
     }
     return magnitude < GRAMS_PER_POUND
-      ? `${formatNumber(grams / GRAMS_PER_OUNCE, 2)} oz`
+      ? `${formatNumber(grams / GRAMS_PER_OUNCE, magnitude < GRAMS_PER_OUNCE / 10 ? 3 : 2)} oz`
       : `${formatNumber(grams / GRAMS_PER_POUND, 2)} lb`;
   }
 

@@ -2,13 +2,12 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { BarChart as GiftedBarChart } from "react-native-gifted-charts";
 
-import { AppText } from "@/components/common/AppText";
+import { AxisLabels } from "@/components/charts/AxisLabels";
 import { useAppearance } from "@/components/theme/useAppearance";
 
 const GAP_RATIO = 0.22;
 const MAX_BAR_WIDTH = 56;
 const MIN_BAR_HEIGHT = 2;
-const MIN_LABEL_WIDTH = 64;
 /** The hex alpha of a bar that is not highlighted. */
 const MUTED_ALPHA = "66";
 
@@ -29,24 +28,13 @@ interface BarChartProps {
   height?: number;
 }
 
-/** Returns as many evenly spaced labels as fit, including the first and the last. */
-function pickAxisLabels(bars: readonly ChartBar[], maxLabelCount: number): string[] {
-  const labelCount =
-    [bars.length, 4, 3, 2].find((count) => count <= Math.min(maxLabelCount, bars.length)) ?? 1;
-  const step = (bars.length - 1) / Math.max(labelCount - 1, 1);
-  return Array.from({ length: labelCount }, (_, index) => bars[Math.round(index * step)]?.label ?? "");
-}
-
-/** The labels are AppText, because the library's own have a fixed height and clip large text. */
 export function BarChart({ title, bars, limit, height = 96 }: BarChartProps): ReactElement {
-  const { colors, widthScale } = useAppearance();
+  const { colors } = useAppearance();
   const [width, setWidth] = useState(0);
   const maxValue = Math.max(limit?.value ?? 0, ...bars.map((bar) => bar.value)) || 1;
   const columnWidth = width / Math.max(bars.length, 1);
   const barWidth = Math.min(columnWidth * (1 - GAP_RATIO), MAX_BAR_WIDTH);
   const barColors = { highlight: colors.accent, danger: colors.danger, muted: colors.accent + MUTED_ALPHA };
-  const labels = pickAxisLabels(bars, Math.floor(width / (MIN_LABEL_WIDTH * widthScale)));
-  const hasLabelPerBar = labels.length === bars.length;
   const description = [title, limit?.label, ...bars.map((bar) => `${bar.label}: ${bar.valueText}`)];
 
   return (
@@ -85,18 +73,7 @@ export function BarChart({ title, bars, limit, height = 96 }: BarChartProps): Re
           />
         )}
       </View>
-      <View className="flex-row justify-between">
-        {labels.map((label, index) => (
-          <AppText
-            key={index}
-            variant="micro"
-            color="textMuted"
-            className={hasLabelPerBar ? "flex-1 text-center" : "shrink"}
-          >
-            {label}
-          </AppText>
-        ))}
-      </View>
+      <AxisLabels labels={bars.map((bar) => bar.label)} width={width} />
     </View>
   );
 }

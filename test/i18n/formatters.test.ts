@@ -13,6 +13,7 @@ const buildFormatters = (overrides) =>
 test.each([
   [25, "g", "25 g"],
   [1200, "g", "1.2 kg"],
+  [0.5, "oz", "0.018 oz"],
   [25, "oz", "0.88 oz"],
   [1200, "oz", "2.65 lb"],
 ])("formats %d grams in unit %s as %s", (grams, weightUnit, expected) => {
