@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   type NavigationContainerRefWithCurrent,
 } from "@react-navigation/native";
-import { createStackNavigator } from "@react-navigation/stack";
+import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useReducedMotion } from "react-native-reanimated";
@@ -15,6 +15,17 @@ import { useNotificationResponses } from "@/components/notifications/useNotifica
 import { useAppearance } from "@/components/theme/useAppearance";
 
 const Stack = createStackNavigator<StackParams>();
+
+const INSTANT_SPEC = { animation: "timing", config: { duration: 0 } } as const;
+
+/**
+ * `animation: "none"` would give the covered screen `display: "none"`, under which a FlashList measures
+ * each row as 0 high and mounts them all.
+ */
+const INSTANT_TRANSITION_OPTIONS: StackNavigationOptions = {
+  animation: "fade",
+  transitionSpec: { open: INSTANT_SPEC, close: INSTANT_SPEC },
+};
 
 export type NavigationRef = NavigationContainerRefWithCurrent<StackParams>;
 
@@ -45,7 +56,7 @@ export function RootNavigator({ navigationRef }: { navigationRef: NavigationRef 
         screenOptions={{
           headerShown: false,
           cardStyle: { flex: 1 },
-          ...(isMotionReduced && { animation: "none" }),
+          ...(isMotionReduced && INSTANT_TRANSITION_OPTIONS),
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
