@@ -4,6 +4,7 @@ import { html } from "hono/html";
 import type { z } from "zod";
 
 import type { AppContext } from "@/desktop/companion";
+import { renderMissingPage } from "@/desktop/page/messagePages";
 import { getViewContext } from "@/desktop/page/pageContext";
 import { renderAlert, renderLinkButton } from "@/desktop/page/parts/elements";
 import { CHECKED_VALUE, type Field, renderField } from "@/desktop/page/parts/fields";
@@ -22,6 +23,8 @@ export interface FormPage<Name extends string> extends Omit<Page, "content" | "s
   initialValues: FormValues<Name>;
   /** Whether a sync can change `initialValues` while the form is open. */
   isEdit?: boolean;
+  /** A deleted record is saved only by a second submit. `save` must then clear `deleted`. */
+  isRecordDeleted?: boolean;
   submitLabel: string;
   /** Stores the values and redirects, or returns the validation error. */
   save: (values: FormValues<Name>) => Response | z.ZodError;
@@ -96,6 +99,7 @@ function renderForm<Name extends string>(
   const hiddenValues = [
     ["weightUnit", getFormUnit(context)],
     ["nonce", randomUUID()],
+    ["restoresRecord", String(form.isRecordDeleted === true)],
     ...(isEdit ? fields.map(({ name }) => [`base.${name}`, initialValues[name]]) : []),
   ];
   const content = html`${failure && renderAlert(failure.message)}
@@ -118,13 +122,17 @@ function renderForm<Name extends string>(
 
 /** Shows the form for a GET and submits it for a POST. A failed submit shows it again with its values. */
 export function handleForm<Name extends string>(context: AppContext, form: FormPage<Name>): PageResponse {
-  if (context.req.method !== "POST") return renderForm(context, form, form.initialValues);
+  if (context.req.method !== "POST") {
+    return form.isRecordDeleted ? renderMissingPage(context) : renderForm(context, form, form.initialValues);
+  }
 
-  const { values, conflicts } = readSubmission(context.var.formFields, form);
-  if (conflicts.size > 0) {
+  const { formFields } = context.var;
+  const { values, conflicts } = readSubmission(formFields, form);
+  const isDeletionUnseen = form.isRecordDeleted === true && formFields.get("restoresRecord") !== "true";
+  if (isDeletionUnseen || conflicts.size > 0) {
     return renderForm(context, form, values, {
       status: 409,
-      message: i18n.t("desktop:form.conflictSummary"),
+      message: i18n.t(isDeletionUnseen ? "desktop:form.deletedSummary" : "desktop:form.conflictSummary"),
       errors: conflicts,
     });
   }

@@ -5,7 +5,7 @@ import { buildUrl, findRequestedPlanting, getViewContext } from "@/desktop/page/
 import type { Field } from "@/desktop/page/parts/fields";
 import { type PageResponse, redirectWithNotice } from "@/desktop/page/parts/layout";
 import { describeTrays } from "@/desktop/page/plantings/summary";
-import { saveChange } from "@/desktop/storage/records";
+import { findPlanting, saveChange } from "@/desktop/storage/records";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { WeightUnit } from "@/domain/numbers/weight";
 import { isFinished, removeHarvestOrLoss } from "@/domain/plantings/harvests";
@@ -66,7 +66,7 @@ function listFields(
 
 /** The outcome is added to the current version of the planting, and validated against its limits. */
 export function handleNewOutcome(context: AppContext): PageResponse {
-  const planting = findRequestedPlanting(context);
+  const planting = findPlanting(context.var.companion.store, context.req.query("id") ?? "");
   if (planting === undefined) return renderMissingPage(context);
   const { id } = planting;
   const { today } = getViewContext(context);
@@ -90,6 +90,7 @@ export function handleNewOutcome(context: AppContext): PageResponse {
     backUrl: buildUrl("/planting", { id }),
     fields: listFields(kind, limits.maximumTrayCount, unit),
     initialValues: { ...getOutcomeFormValues(draft, unit), trayCount: String(draft.trayCount) },
+    isRecordDeleted: planting.deleted,
     messageValues: { min: limits.minimumTrayCount, max: limits.maximumTrayCount },
     submitLabel: t(`outcome.${kind}.save`),
     save: (values) => {
@@ -98,7 +99,8 @@ export function handleNewOutcome(context: AppContext): PageResponse {
         trayCount: Number(values.trayCount),
       });
       if (!result.success) return result.error;
-      saveChange(context.var.companion, { kind: "planting", record: putOutcome(planting, result.data) });
+      const record = { ...putOutcome(planting, result.data), deleted: false };
+      saveChange(context.var.companion, { kind: "planting", record });
       return redirectWithNotice(context, "/planting", "saved", { id });
     },
   });

@@ -87,15 +87,18 @@ export function handleNewSeedSource(context: AppContext): PageResponse {
 
 export function handleEditSeedSource(context: AppContext): PageResponse {
   const source = findSeedSource(context.var.companion.store, context.req.query("id") ?? "");
-  if (source === undefined || source.deleted) return renderMissingPage(context);
+  if (source === undefined) return renderMissingPage(context);
   return handleForm(context, {
-    ...createForm(context, source, (fields) => ({ ...source, ...fields })),
+    ...createForm(context, source, (fields) => ({ ...source, ...fields, deleted: false })),
     title: t("editor.editTitle"),
     isEdit: true,
-    actions: renderDeleteButton(
-      { kind: "seedSource", record: source },
-      t("detail.deleteTitle", { name: source.supplierName }),
-      t("detail.deleteMessage"),
-    ),
+    isRecordDeleted: source.deleted,
+    actions:
+      !source.deleted &&
+      renderDeleteButton(
+        { kind: "seedSource", record: source },
+        t("detail.deleteTitle", { name: source.supplierName }),
+        t("detail.deleteMessage"),
+      ),
   });
 }
