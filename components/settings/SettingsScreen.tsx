@@ -13,6 +13,7 @@ import { DataRows } from "@/components/settings/DataRows";
 import { GrowingRows } from "@/components/settings/GrowingRows";
 import { RowSection } from "@/components/settings/RowSection";
 import { toPercent } from "@/components/settings/textScalePercent";
+import { ReplacedVersionBanner } from "@/components/sync/ReplacedVersionBanner";
 import { selectErrorLogEntryCount } from "@/store/errors/errorLogSlice";
 import { selectAreRemindersOn } from "@/store/notifications/notificationSelectors";
 import { selectSettings } from "@/store/settings/settingsSelectors";
@@ -32,6 +33,7 @@ export default function SettingsScreen(): ReactElement {
 
   return (
     <Screen header={<TabHeader title={t("title")} caption={t("caption")} />}>
+      <ReplacedVersionBanner />
       <RowSection>
         <ListRow
           icon="palette-outline"

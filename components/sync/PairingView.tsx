@@ -17,6 +17,7 @@ import { useAppDispatch } from "@/components/hooks/useStore";
 import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import { FailureBanner } from "@/components/sync/FailureBanner";
 import { PairingScanSheet } from "@/components/sync/PairingScanSheet";
+import { ReplacedVersionList } from "@/components/sync/ReplacedVersionList";
 import { useAppearance } from "@/components/theme/useAppearance";
 import { DEFAULT_DESKTOP_PORT, parseDesktopAddress } from "@/domain/sync/desktopAddress";
 import { pairingFormSchema } from "@/domain/sync/pairingForm";
@@ -86,6 +87,8 @@ export function PairingView({ currentAddress, onPaired, onCancel }: PairingViewP
         />
       }
     >
+      {/* An unpaired phone has no other view for its unresolved versions. */}
+      {currentAddress === null && <ReplacedVersionList />}
       {failure ? (
         <FailureBanner failure={failure} onTryAnyway={() => submitForm(true)} />
       ) : (

@@ -28,10 +28,10 @@ export function pairDesktop(
   };
 }
 
+/** Keeps the marks, so that a later pairing still reports an unsent edit that it replaces. */
 export function unpairDesktop(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { syncTokenStore }) => {
+  return async (dispatch, _getState, { syncTokenStore }) => {
     await syncTokenStore.deleteToken();
-    const unsentChanges = [...getState().unsentChanges.keys()];
-    dispatch(dataChanged({ removeIds: { unsentChanges }, sync: UNPAIRED_SYNC_STATE }));
+    dispatch(dataChanged({ sync: UNPAIRED_SYNC_STATE }));
   };
 }

@@ -1,4 +1,6 @@
+import { STAND_IN_PAIRING_CODE } from "@/dev/sync/memoryDesktop";
 import { saveRecords, undoChange } from "@/store/records/recordThunks";
+import { pairDesktop, unpairDesktop } from "@/store/sync/pairing";
 import { applyReplacedVersion } from "@/store/sync/replacedVersionThunks";
 import { buildPlanting, TEST_NOW } from "@/test/support/builders";
 import {
@@ -46,6 +48,20 @@ test("offers a purchase that the incoming seed source lacks", async () => {
   phone.store.dispatch(applyReplacedVersion(phone.listReplacedVersions()[0]));
 
   expect(phone.store.getState().seedSources.get(SEED_SOURCE.id)?.purchases).toEqual(SEED_SOURCE.purchases);
+});
+
+test("offers an unsent edit that is replaced after unpairing and pairing again", async () => {
+  const phone = await createSyncedPhone();
+  phone.editPlanting({ notes: "Phone" });
+  editOnDesktop(phone.desktop, { notes: "Desktop" });
+  await phone.store.dispatch(unpairDesktop());
+  await phone.store.dispatch(
+    pairDesktop({ address: { host: "127.0.0.1", port: 1 }, code: STAND_IN_PAIRING_CODE }),
+  );
+
+  await phone.sync();
+
+  expect(phone.listReplacedVersions()).toMatchObject([{ lostFields: ["notes"] }]);
 });
 
 test("keeps each replaced version of a record across later syncs", async () => {
