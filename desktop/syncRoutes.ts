@@ -80,10 +80,20 @@ async function handleSync(context: AppContext): Promise<Response> {
 
   const now = getNow();
   const { accepted, reply } = mergeSyncRequest(store.records, result.request, now);
-  const updatedPhone = { ...sender, address: context.env.peerAddress, lastSyncAt: now.toISOString() };
+  const { since } = result.request;
+  const { maxServerTime = 0 } = sender;
+  // The phone has a `serverTime` that these files never sent, so they were restored from an older copy.
+  const needsFullSync = typeof since === "string" && Date.parse(since) > maxServerTime;
+  const updatedPhone = {
+    ...sender,
+    address: context.env.peerAddress,
+    lastSyncAt: now.toISOString(),
+    // It must not advance before the phone has acted, because this reply can be lost.
+    maxServerTime: needsFullSync ? maxServerTime : Math.max(maxServerTime, Date.parse(reply.serverTime)),
+  };
   const phones = store.getConfiguration().phones.map((phone) => (phone === sender ? updatedPhone : phone));
   store.commit({ accepted, phones });
-  return context.json(reply);
+  return context.json(needsFullSync ? { ...reply, needsFullSync } : reply);
 }
 
 export function createSyncRoutes(): Hono<AppEnvironment> {

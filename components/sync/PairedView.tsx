@@ -15,6 +15,7 @@ import { useGuardedTask } from "@/components/hooks/useGuardedTask";
 import { useServices } from "@/components/hooks/useServices";
 import { useAppDispatch } from "@/components/hooks/useStore";
 import { FailureBanner } from "@/components/sync/FailureBanner";
+import { InvalidRecordCard } from "@/components/sync/InvalidRecordCard";
 import { ReplacedVersionList } from "@/components/sync/ReplacedVersionList";
 import { SyncProgressCard } from "@/components/sync/SyncProgressCard";
 import { SyncStatusCard } from "@/components/sync/SyncStatusCard";
@@ -38,7 +39,8 @@ export function PairedView({ desktop, syncRun, onStartPairing }: PairedViewProps
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [isConfirmingUnpair, setIsConfirmingUnpair] = useState(false);
   const { isRunning, progress, result } = syncRun;
-  const failure = result && "failure" in result ? result.failure : undefined;
+  const failedSync = result && "failure" in result ? result : undefined;
+  const failure = failedSync?.failure;
 
   function startSync(skipsWifiCheck: boolean): void {
     scrollRef.current?.scrollTo({ y: 0 });
@@ -69,6 +71,7 @@ export function PairedView({ desktop, syncRun, onStartPairing }: PairedViewProps
       }
     >
       {failure && <FailureBanner failure={failure} onTryAnyway={() => startSync(true)} />}
+      {failedSync?.record && <InvalidRecordCard record={failedSync.record} />}
       <SyncStatusCard isRunning={isRunning} hasFailed={failure !== undefined} />
       {isRunning && <SyncProgressCard progress={progress} />}
       <ReplacedVersionList />

@@ -20,6 +20,8 @@ const phoneSchema = z.object({
   address: z.string(),
   pairedAt: dateTimeSchema,
   lastSyncAt: dateTimeSchema.optional(),
+  /** The latest `serverTime` sent to the phone, in milliseconds since the epoch. */
+  maxServerTime: z.int().optional(),
 });
 
 const dataFileSchema = z.object({
@@ -49,8 +51,8 @@ function listFiles(directory: string): { name: string; sequenceNumber: number; i
 function createDamageError(filePath: string, reason: string): StartupError {
   return new StartupError(
     `The data file ${filePath} is damaged or missing: ${reason}\n` +
-      "No data file was changed. Restore the directory from a backup and revoke its phones, or start with " +
-      "another --data-directory. Then pair each phone again, which sends all of its records.",
+      "No data file was changed. Restore the directory from a backup, or start with another " +
+      "--data-directory and pair each phone again. The next sync of each phone sends the missing records.",
   );
 }
 

@@ -31,6 +31,8 @@ export interface PhoneData {
 /** The outcome of all requests of one sync. Both maps are indexed by sync key. */
 export interface Exchange {
   isFullSync: boolean;
+  /** `sent`, and the records that were skipped because a reply showed that the desktop has them. */
+  outgoing: readonly LocalChange[];
   sent: ReadonlyMap<string, LocalChange>;
   received: ReadonlyMap<string, WireChange>;
   serverTime: string;

@@ -62,6 +62,8 @@ export const syncReplySchema = z.object({
   serverTime: dateTimeSchema,
   /** True when the desktop has further changes after `serverTime`. */
   hasMore: z.boolean().nullish(),
+  /** True when the desktop has no record of sending `since`, so it has lost data that this phone synced. */
+  needsFullSync: z.boolean().nullish(),
 });
 
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
@@ -69,8 +71,8 @@ export type SyncReply = z.infer<typeof syncReplySchema>;
 
 /** Names the first invalid field, as in "changes.0.record.trayCount is invalid (too_small)". Has no values. */
 export function describeInvalidField({ issues: [issue] }: z.ZodError): string {
-  const path = issue === undefined || issue.path.length === 0 ? "body" : issue.path.join(".");
-  return `${path} is invalid (${issue?.code ?? "unknown"})`;
+  if (issue === undefined || issue.path.length === 0) return "body is not a JSON object";
+  return `${issue.path.join(".")} is invalid (${issue.code})`;
 }
 
 /** Returns `body` itself when it is valid, so that its records keep their unknown fields at every depth. */

@@ -1,6 +1,7 @@
 import type { z } from "zod";
 
 import { formatDesktopAddress } from "@/domain/sync/desktopAddress";
+import { findInvalidRecord } from "@/domain/sync/invalidRecord";
 import type { DesktopAddress } from "@/domain/sync/syncState";
 import {
   describeInvalidField,
@@ -15,6 +16,7 @@ import { SyncError, type SyncFailure } from "@/store/sync/syncFailure";
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 1000;
+const HTTP_BAD_REQUEST = 400;
 const HTTP_UNAUTHORIZED = 401;
 
 interface Call<Reply> {
@@ -50,7 +52,10 @@ function parseReply<Reply>(text: string, { path, replySchema }: Call<Reply>): Re
   }
   const result = replySchema.safeParse(body);
   if (result.success) return result.data;
-  throw new SyncError("invalidReply", `In the reply to POST ${path}, ${describeInvalidField(result.error)}`);
+  const errorText = describeInvalidField(result.error);
+  const record = findInvalidRecord(body, errorText);
+  const failure = record ? "invalidRecord" : "invalidReply";
+  throw new SyncError(failure, `In the reply to POST ${path}, ${errorText}`, record);
 }
 
 async function postJson<Reply>(network: Network, address: DesktopAddress, call: Call<Reply>): Promise<Reply> {
@@ -60,8 +65,11 @@ async function postJson<Reply>(network: Network, address: DesktopAddress, call: 
     body: JSON.stringify(call.body),
   });
   if (response.ok) return parseReply(response.text, call);
-  const failure = response.status === HTTP_UNAUTHORIZED ? call.unauthorizedFailure : "refused";
-  throw new SyncError(failure, `POST ${call.path} returned status ${response.status}`);
+  const message = `POST ${call.path} returned status ${response.status}`;
+  if (response.status === HTTP_UNAUTHORIZED) throw new SyncError(call.unauthorizedFailure, message);
+  const record =
+    response.status === HTTP_BAD_REQUEST ? findInvalidRecord(call.body, response.text) : undefined;
+  throw new SyncError(record ? "recordRefused" : "refused", message, record);
 }
 
 export async function requestToken(network: Network, address: DesktopAddress, code: string): Promise<string> {

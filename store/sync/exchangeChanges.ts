@@ -16,6 +16,10 @@ export interface SyncProgress {
   receivedCount: number;
 }
 
+export class FullSyncRequiredError extends Error {
+  override name = "FullSyncRequiredError";
+}
+
 interface ExchangeOptions {
   since: string | null;
   outgoing: readonly LocalChange[];
@@ -40,6 +44,7 @@ export async function exchangeChanges(options: ExchangeOptions): Promise<Exchang
       since,
       changes: batch.map((change) => convertChangeToWire(change, today)),
     });
+    if (reply.needsFullSync) throw new FullSyncRequiredError(`needsFullSync is true for since ${since}`);
     if (reply.hasMore && since !== null && Date.parse(reply.serverTime) <= Date.parse(since)) {
       throw new SyncError("invalidReply", `hasMore is true, but serverTime is not after since (${since})`);
     }
@@ -68,5 +73,5 @@ export async function exchangeChanges(options: ExchangeOptions): Promise<Exchang
     hasMore = reply.hasMore === true;
     onProgress?.({ sentCount, outgoingCount: outgoing.length, receivedCount: received.size });
   } while (hasMore || sentCount < outgoing.length);
-  return { isFullSync: options.since === null, sent, received, serverTime: since };
+  return { isFullSync: options.since === null, outgoing, sent, received, serverTime: since };
 }

@@ -1,12 +1,12 @@
 import { type Exchange, listOutgoingChanges, mergeExchange } from "@/domain/sync/phoneMerge";
-import type { LocalChange, SyncKind } from "@/domain/sync/syncState";
+import { type DesktopAddress, getChangeKey, type LocalChange, type SyncKind } from "@/domain/sync/syncState";
 import { i18n } from "@/i18n/i18n";
 import { flushStorage } from "@/store/persistence/flushStorage";
 import { dataChanged } from "@/store/records/recordActions";
 import type { AppThunk } from "@/store/storeTypes";
 import { requestSync } from "@/store/sync/desktopClient";
-import { exchangeChanges, type SyncProgress } from "@/store/sync/exchangeChanges";
-import { logSyncFailure, SyncError, type SyncFailure } from "@/store/sync/syncFailure";
+import { exchangeChanges, FullSyncRequiredError, type SyncProgress } from "@/store/sync/exchangeChanges";
+import { type FailedSync, logSyncFailure, SyncError } from "@/store/sync/syncFailure";
 import { selectVarietiesById } from "@/store/varieties/varietySelectors";
 
 export interface SyncSummary {
@@ -14,7 +14,7 @@ export interface SyncSummary {
   received: Record<SyncKind, number>;
 }
 
-export type SyncResult = { summary: SyncSummary } | { failure: SyncFailure };
+export type SyncResult = { summary: SyncSummary } | FailedSync;
 
 export interface SyncOptions {
   /** Hotspots and VPNs report other network types, so the grower can override the check. */
@@ -22,7 +22,7 @@ export interface SyncOptions {
   onProgress?: (progress: SyncProgress) => void;
 }
 
-function countByKind(changes: Iterable<LocalChange>): Record<SyncKind, number> {
+function countByKind(changes: readonly LocalChange[]): Record<SyncKind, number> {
   const counts = { planting: 0, seedSource: 0 };
   for (const { kind } of changes) counts[kind] += 1;
   return counts;
@@ -59,28 +59,53 @@ function applyExchange(exchange: Exchange): AppThunk<SyncSummary> {
         },
       }),
     );
-    return { sent: countByKind(exchange.sent.values()), received: countByKind(appliedChanges) };
+    const appliedKeys = new Set(appliedChanges.map(getChangeKey));
+    const acceptedChanges = exchange.outgoing.filter((change) => !appliedKeys.has(getChangeKey(change)));
+    return { sent: countByKind(acceptedChanges), received: countByKind(appliedChanges) };
   };
 }
 
-/** Never rejects. After a failure, the records and the sync state are unchanged. */
-export function syncNow({ skipsWifiCheck, onProgress }: SyncOptions = {}): AppThunk<Promise<SyncResult>> {
-  return async (dispatch, getState, { network, syncTokenStore }) => {
-    try {
-      if (!skipsWifiCheck && !(await network.isOnLocalNetwork())) return { failure: "notOnWifi" };
-      const token = await syncTokenStore.readToken();
+/** Starts again with every record when the desktop reports that it has lost data. */
+function runExchange(
+  desktop: DesktopAddress,
+  token: string,
+  onProgress: SyncOptions["onProgress"],
+): AppThunk<Promise<Exchange>> {
+  return async (dispatch, getState, { network }) => {
+    function exchangeCurrentChanges(): Promise<Exchange> {
       const state = getState();
-      const { desktop, since } = state.sync;
-      // A system backup restores the sync state to a new phone, but not the token.
-      if (desktop === null || token === null) throw new SyncError("tokenRejected", "No token is stored");
-
-      const exchange = await exchangeChanges({
-        since,
+      return exchangeChanges({
+        since: state.sync.since,
         outgoing: listOutgoingChanges(state),
         today: state.today,
         sendRequest: (request) => requestSync(network, desktop, token, request),
         onProgress,
       });
+    }
+
+    try {
+      return await exchangeCurrentChanges();
+    } catch (error) {
+      if (!(error instanceof FullSyncRequiredError)) throw error;
+      // Stored first, because the desktop stops reporting the loss once the full sync has begun.
+      dispatch(dataChanged({ sync: { since: null } }));
+      await dispatch(flushStorage());
+      return exchangeCurrentChanges();
+    }
+  };
+}
+
+/** Never rejects. After a failure, the records and `lastSyncAt` are unchanged. */
+export function syncNow({ skipsWifiCheck, onProgress }: SyncOptions = {}): AppThunk<Promise<SyncResult>> {
+  return async (dispatch, getState, { network, syncTokenStore }) => {
+    try {
+      if (!skipsWifiCheck && !(await network.isOnLocalNetwork())) return { failure: "notOnWifi" };
+      const token = await syncTokenStore.readToken();
+      const { desktop } = getState().sync;
+      // A system backup restores the sync state to a new phone, but not the token.
+      if (desktop === null || token === null) throw new SyncError("tokenRejected", "No token is stored");
+
+      const exchange = await dispatch(runExchange(desktop, token, onProgress));
       if (getState().sync.desktop !== desktop) throw new Error("sync.desktop changed during the sync");
       const summary = dispatch(applyExchange(exchange));
       await dispatch(flushStorage());
