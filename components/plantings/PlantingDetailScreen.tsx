@@ -20,6 +20,7 @@ import { useEventToggle } from "@/components/plantings/useEventToggle";
 import { useOutcomeSheet } from "@/components/plantings/useOutcomeSheet";
 import { usePlantingActions } from "@/components/plantings/usePlantingActions";
 import { VarietyAdvice } from "@/components/plantings/VarietyAdvice";
+import { ReplacedVersionBanner } from "@/components/sync/ReplacedVersionBanner";
 import { useAppearance } from "@/components/theme/useAppearance";
 import { isFinished } from "@/domain/plantings/harvests";
 import { getMainAction } from "@/domain/plantings/overview";
@@ -81,6 +82,7 @@ function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
           {planting.varietySnapshot.name}
         </AppText>
       )}
+      <ReplacedVersionBanner recordId={planting.id} />
       <PlantingHero planting={planting} today={today} />
       <PresoakBanner planting={planting} today={today} />
       <PlantingStats planting={planting} />

@@ -7,19 +7,23 @@ import { useGuardedTask } from "@/components/hooks/useGuardedTask";
 import { useAppDispatch, useAppSelector } from "@/components/hooks/useStore";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { RowSection } from "@/components/settings/RowSection";
+import { countOutgoingChanges } from "@/domain/sync/phoneMerge";
 import { logError } from "@/store/errors/logError";
 import { hasQuarantinedData, shareRawStorage } from "@/store/persistence/quarantine";
 
 export function DataRows(): ReactElement {
-  const { t } = useTranslation(["settings", "storage"]);
+  const { t } = useTranslation(["settings", "storage", "sync"]);
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatNumber } = useFormatters();
   const { runTask } = useGuardedTask();
   const { desktop, lastSyncAt } = useAppSelector((state) => state.sync);
+  const count = useAppSelector(countOutgoingChanges);
   const [hasDamagedData, setHasDamagedData] = useState(false);
-  const pairedSummary =
+  const lastSyncText =
     lastSyncAt === null ? t("sync.paired") : t("sync.synced", { time: formatDateTime(lastSyncAt) });
+  const waitingText = t("sync:status.waiting", { count, amount: formatNumber(count) });
+  const pairedSummary = count === 0 ? lastSyncText : `${waitingText}\n${lastSyncText}`;
 
   useEffect(() => {
     dispatch(hasQuarantinedData()).then(setHasDamagedData, (error: unknown) => {
