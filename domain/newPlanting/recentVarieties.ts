@@ -5,13 +5,13 @@ const MAX_RECENT_VARIETY_COUNT = 8;
 
 /** Returns the ids of the varieties whose plantings were created last, newest first. */
 export function listRecentVarietyIds(plantings: readonly Planting[]): string[] {
-  const createdAtByVarietyId = new Map<string, string>();
+  const createdTimesByVarietyId = new Map<string, number>();
   for (const { varietyId, createdAt } of plantings) {
-    if (createdAt > (createdAtByVarietyId.get(varietyId) ?? ""))
-      createdAtByVarietyId.set(varietyId, createdAt);
+    const latestTime = createdTimesByVarietyId.get(varietyId) ?? -Infinity;
+    createdTimesByVarietyId.set(varietyId, Math.max(latestTime, Date.parse(createdAt)));
   }
-  return [...createdAtByVarietyId]
-    .sort(([, first], [, second]) => Date.parse(second) - Date.parse(first))
+  return [...createdTimesByVarietyId]
+    .sort(([, first], [, second]) => second - first)
     .slice(0, MAX_RECENT_VARIETY_COUNT)
     .map(([varietyId]) => varietyId);
 }

@@ -1,3 +1,4 @@
+import { compareInstants } from "@/domain/dates/compareInstants";
 import { addDays, compareDates, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
 import type { Planting } from "@/domain/plantings/planting";
 
@@ -54,5 +55,5 @@ export function getPlantingDemand(planting: Planting, today: LocalDate): SeedDem
 }
 
 export function compareSeedUses(first: SeedUse, second: SeedUse): number {
-  return compareDates(first.date, second.date) || compareDates(first.createdAt, second.createdAt);
+  return compareDates(first.date, second.date) || compareInstants(first.createdAt, second.createdAt);
 }

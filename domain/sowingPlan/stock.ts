@@ -1,4 +1,5 @@
-import { compareDates, type LocalDate } from "@/domain/dates/localDate";
+import { compareInstants } from "@/domain/dates/compareInstants";
+import type { LocalDate } from "@/domain/dates/localDate";
 import type { Order, Release } from "@/domain/orders/order";
 import { countRemainingTrays } from "@/domain/plantings/harvests";
 import type { Allocation, Planting } from "@/domain/plantings/planting";
@@ -78,7 +79,7 @@ export function createStocks(input: PlanInput, marginFactor: number): Stock[] {
       deliveryDates: [...new Set(links.map(({ deliveryDate }) => deliveryDate))],
     });
   }
-  return stocks.sort((first, second) => compareDates(first.planting.createdAt, second.planting.createdAt));
+  return stocks.sort((first, second) => compareInstants(first.planting.createdAt, second.planting.createdAt));
 }
 
 /** Cut trays count only as far as they are, or were, allocated to `deliveryDate`: the rest may have been sold. */

@@ -21,3 +21,13 @@ test("moves recent varieties to the front and skips unknown ids", () => {
     "kale",
   ]);
 });
+
+test("compares creation times with different UTC offsets as instants", () => {
+  const plantings = [
+    buildPlanting({ varietyId: "pea", createdAt: "2026-08-01T12:00:00+05:00" }),
+    buildPlanting({ varietyId: "kale", createdAt: "2026-08-01T08:00:00Z" }),
+    buildPlanting({ varietyId: "pea", createdAt: "2026-08-01T09:00:00Z" }),
+  ];
+
+  expect(listRecentVarietyIds(plantings)).toEqual(["pea", "kale"]);
+});
