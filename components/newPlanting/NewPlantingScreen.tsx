@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
+import { DoubleTapGuard } from "@/components/common/DoubleTapGuard";
 import { FormTextField } from "@/components/common/FormTextField";
 import { Header } from "@/components/common/Header";
 import { Screen } from "@/components/common/Screen";
@@ -46,7 +47,15 @@ export default function NewPlantingScreen({ route }: ScreenProps<"NewPlanting">)
   return (
     <Screen
       header={<Header title={t("title")} />}
-      footer={<Button label={t("save", { count: plantings?.length ?? 1 })} onPress={savePlantings} />}
+      footer={
+        // Save appears where Planting Detail had "Plant again".
+        <DoubleTapGuard
+          changeKey={route.key}
+          isBlockedOnMount={route.params?.templatePlantingId !== undefined}
+        >
+          <Button label={t("save", { count: plantings?.length ?? 1 })} onPress={savePlantings} />
+        </DoubleTapGuard>
+      }
     >
       <VarietyField
         label={t("variety")}

@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
-import { ConfirmDialog } from "@/components/common/ConfirmDialog";
-import { Sheet } from "@/components/common/Sheet";
+import { DoubleTapGuard } from "@/components/common/DoubleTapGuard";
+import { FormSheet } from "@/components/common/FormSheet";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppDispatch, useAppSelector } from "@/components/hooks/useStore";
 import { useUndoToast } from "@/components/hooks/useUndoToast";
@@ -34,12 +34,11 @@ interface OutcomeSheetProps {
 }
 
 export function OutcomeSheet({ planting, outcome, onClose }: OutcomeSheetProps): ReactElement {
-  const { t } = useTranslation(["plantings", "common"]);
+  const { t } = useTranslation("plantings");
   const dispatch = useAppDispatch();
   const showUndoToast = useUndoToast();
   const { weightUnit } = useFormatters();
   const today = useAppSelector(selectToday);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const limits = getOutcomeLimits(planting, outcome, today);
   const {
     control,
@@ -75,40 +74,25 @@ export function OutcomeSheet({ planting, outcome, onClose }: OutcomeSheetProps):
   }
 
   return (
-    <>
-      <Sheet
-        isOpen
-        title={t(isRecorded ? `outcome.${kind}.editTitle` : `outcome.${kind}.title`)}
-        onClose={() => {
-          if (isDirty) setIsConfirmingClose(true);
-          else onClose();
-        }}
-        footer={
+    <FormSheet
+      isDirty={isDirty}
+      title={t(isRecorded ? `outcome.${kind}.editTitle` : `outcome.${kind}.title`)}
+      onClose={onClose}
+      footer={
+        <DoubleTapGuard changeKey={outcome.id} isBlockedOnMount={!isRecorded}>
           <Button
             label={t(isRecorded ? "edit.save" : `outcome.${kind}.save`)}
             onPress={() => void submitForm()}
           />
-        }
-      >
-        <PlantingSummary planting={planting} />
-        <OutcomeFields control={control} kind={kind} limits={limits} />
-        {isRecorded && isRemovable && (
-          <Button variant="danger" isCompact label={t(`outcome.${kind}.remove`)} onPress={removeOutcome} />
-        )}
-        {!isRemovable && <Banner tone="neutral" message={t("outcome.removalBlocked")} />}
-      </Sheet>
-      <ConfirmDialog
-        isOpen={isConfirmingClose}
-        isDestructive
-        title={t("common:leave.title")}
-        message={t("common:leave.message")}
-        confirmLabel={t("common:leave.confirm")}
-        cancelLabel={t("common:leave.cancel")}
-        onConfirm={onClose}
-        onClose={() => {
-          setIsConfirmingClose(false);
-        }}
-      />
-    </>
+        </DoubleTapGuard>
+      }
+    >
+      <PlantingSummary planting={planting} />
+      <OutcomeFields control={control} kind={kind} limits={limits} />
+      {isRecorded && isRemovable && (
+        <Button variant="danger" isCompact label={t(`outcome.${kind}.remove`)} onPress={removeOutcome} />
+      )}
+      {!isRemovable && <Banner tone="neutral" message={t("outcome.removalBlocked")} />}
+    </FormSheet>
   );
 }

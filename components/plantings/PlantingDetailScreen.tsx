@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
+import { DoubleTapGuard } from "@/components/common/DoubleTapGuard";
 import { Header } from "@/components/common/Header";
 import { Screen } from "@/components/common/Screen";
 import { useAppSelector } from "@/components/hooks/useStore";
@@ -64,6 +65,7 @@ function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
     }
   }
 
+  const mainButton = renderMainButton();
   return (
     <Screen
       header={
@@ -74,7 +76,7 @@ function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
           }
         />
       }
-      footer={renderMainButton()}
+      footer={mainButton && <DoubleTapGuard changeKey={planting.updatedAt}>{mainButton}</DoubleTapGuard>}
     >
       {/* With large text, a long name in the pinned header would take a third of the screen. */}
       {isLargeText && (

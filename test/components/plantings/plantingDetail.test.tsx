@@ -47,6 +47,16 @@ describe("harvests", () => {
     expect(screen.getByText("Total yield").parent).toHaveTextContent(/^600 g/);
   });
 
+  test("the second tap on Save harvest does not reopen the sheet", async () => {
+    const { user, pressButtons } = await openDetail({ trayCount: 3 });
+    await pressButtons("Mark harvested", "Decrease Trays cut");
+
+    await user.press(screen.getByRole("button", { name: "Save harvest" }));
+    await pressButtons("Mark harvested");
+
+    expect(screen.queryByRole("button", { name: "Save harvest" })).toBeNull();
+  });
+
   test("refuses more trays than remain", async () => {
     const { pressButtons, getPlanting } = await openDetail({ trayCount: 3 });
 
