@@ -10,7 +10,6 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import type { NewPlantingValues } from "@/domain/newPlanting/formValues";
 import { formatSentenceName } from "@/i18n/varietyNames";
 import { saveNewPlantings } from "@/store/newPlanting/saveNewPlantings";
-import { offerNotificationsAfterSave } from "@/store/notifications/permissionThunks";
 
 /** Returns the handler of Save. It saves at most once, then shows the Calendar on `calendarDate` or today. */
 export function useSaveNewPlantings(
@@ -37,7 +36,6 @@ export function useSaveNewPlantings(
       params: { date: calendarDate },
     });
     showUndoToast(t("saved", { count: plantings.length, name }), receipt);
-    void dispatch(offerNotificationsAfterSave());
   }
 
   // The invalid field can be outside the visible part of the form.

@@ -31,6 +31,7 @@ export function OrderList({ header }: { header: ReactElement }): ReactElement {
       keyExtractor={(summary) => summary.order.id}
       renderItem={({ item }) => <OrderCard summary={item} />}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View className="gap-3 pb-3">

@@ -4,8 +4,8 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common/Button";
+import { FormSheet } from "@/components/common/FormSheet";
 import { FormTextField } from "@/components/common/FormTextField";
-import { Sheet } from "@/components/common/Sheet";
 import { useAppDispatch, useAppSelector } from "@/components/hooks/useStore";
 import { slotCountFormSchema } from "@/domain/rack/slotCountForm";
 import { selectRackSlotCount } from "@/store/rack/rackSelectors";
@@ -15,7 +15,7 @@ export function SlotCountSheet({ onClose }: { onClose: () => void }): ReactEleme
   const { t } = useTranslation(["rack", "common"]);
   const dispatch = useAppDispatch();
   const storedSlotCount = useAppSelector(selectRackSlotCount);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { slotCount: String(storedSlotCount ?? "") },
     resolver: zodResolver(slotCountFormSchema),
   });
@@ -25,8 +25,8 @@ export function SlotCountSheet({ onClose }: { onClose: () => void }): ReactEleme
   });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      isDirty={formState.isDirty}
       title={t("title")}
       onClose={onClose}
       footer={<Button label={t("common:save")} onPress={() => void submitForm()} />}
@@ -40,6 +40,6 @@ export function SlotCountSheet({ onClose }: { onClose: () => void }): ReactEleme
         selectTextOnFocus
         onSubmitEditing={() => void submitForm()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

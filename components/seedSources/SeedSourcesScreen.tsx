@@ -81,6 +81,7 @@ export default function SeedSourcesScreen({ navigation }: ScreenProps<"SeedSourc
         keyExtractor={(source) => source.id}
         renderItem={({ item }) => <SeedSourceCard source={item} />}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-3 pb-3">

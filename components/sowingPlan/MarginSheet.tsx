@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common/Button";
-import { Sheet } from "@/components/common/Sheet";
+import { FormSheet } from "@/components/common/FormSheet";
 import { Stepper } from "@/components/common/Stepper";
 import { useAppDispatch, useAppSelector } from "@/components/hooks/useStore";
 import { MAX_SAFETY_MARGIN_PERCENT } from "@/domain/settings/settings";
@@ -12,7 +12,8 @@ import { settingsChanged } from "@/store/settings/settingsSlice";
 export function MarginSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(["orders", "common"]);
   const dispatch = useAppDispatch();
-  const [percent, setPercent] = useState(useAppSelector(selectSettings).safetyMarginPercent);
+  const storedPercent = useAppSelector(selectSettings).safetyMarginPercent;
+  const [percent, setPercent] = useState(storedPercent);
 
   function saveMargin(): void {
     dispatch(settingsChanged({ safetyMarginPercent: percent }));
@@ -20,8 +21,8 @@ export function MarginSheet({ onClose }: { onClose: () => void }): ReactElement 
   }
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      isDirty={percent !== storedPercent}
       title={t("margin.title")}
       onClose={onClose}
       footer={
@@ -41,6 +42,6 @@ export function MarginSheet({ onClose }: { onClose: () => void }): ReactElement 
         max={MAX_SAFETY_MARGIN_PERCENT}
         step={5}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

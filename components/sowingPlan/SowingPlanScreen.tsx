@@ -14,7 +14,6 @@ import { MarginSheet } from "@/components/sowingPlan/MarginSheet";
 import { PlanList, type PlanView } from "@/components/sowingPlan/PlanList";
 import type { PlanWeek } from "@/domain/sowingPlan/planWeek";
 import type { Stock } from "@/domain/sowingPlan/stock";
-import { offerNotificationsAfterSave } from "@/store/notifications/permissionThunks";
 import { selectOrders } from "@/store/orders/orderSelectors";
 import {
   selectPlanWeeks,
@@ -33,7 +32,6 @@ function CreatePlantingsButton({ week, weekIndex }: { week: PlanWeek; weekIndex:
     const receipt = dispatch(createWeekPlantings(weekIndex));
     if (receipt.length === 0) return;
     showUndoToast(t("plan.created", { count }), receipt);
-    void dispatch(offerNotificationsAfterSave());
   }
 
   return (
