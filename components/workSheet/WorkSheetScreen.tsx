@@ -20,6 +20,7 @@ import { getAdjacentDate, getEndDate, getPeriodRange } from "@/domain/calendar/p
 import { isWorkSheetEmpty } from "@/domain/workSheet/workSheet";
 import { selectWorkSheet } from "@/store/calendar/calendarSelectors";
 import { selectToday } from "@/store/clock/todaySlice";
+import { selectPackingContext } from "@/store/workSheet/packingSelectors";
 import { renderWorkSheetPage } from "@/store/workSheet/workSheetPage";
 
 const PERIODS = ["day", "week"] as const;
@@ -33,6 +34,7 @@ export default function WorkSheetScreen({ route, navigation }: ScreenProps<"Work
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>("day");
   const date = route.params?.date ?? today;
   const workSheet = useAppSelector((state) => selectWorkSheet(state, date, period));
+  const packingContext = useAppSelector(selectPackingContext);
 
   const range = getPeriodRange(date, period, formatters.firstWeekday);
   const isEmpty = isWorkSheetEmpty(workSheet);
@@ -46,7 +48,7 @@ export default function WorkSheetScreen({ route, navigation }: ScreenProps<"Work
   }
 
   function renderPage(): string {
-    return renderWorkSheetPage(workSheet, { today, formatters });
+    return renderWorkSheetPage(workSheet, { today, formatters, packingContext });
   }
 
   function printPage(): void {

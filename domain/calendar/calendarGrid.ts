@@ -26,7 +26,7 @@ function buildGridDay(index: WorkIndex, date: LocalDate, today: LocalDate): Grid
     actions: [...new Set(jobs.map((job) => job.action))].sort(),
     namedJobs: namedJobs.map(({ action, varietyName }) => ({ action, varietyName })),
     hasOverdueJob: jobs.some((job) => isJobOverdue(job, today)),
-    hasPackingList: packingEntries.length > 0,
+    hasPackingList: packingEntries.length > 0 || index.customerNamesByDate.has(date),
   };
 }
 

@@ -17,12 +17,18 @@ export interface PackingLine {
 export interface PackingList {
   customerName: string;
   deliveryDate: LocalDate;
+  /** The amounts of `entries`, added up by variety. */
   lines: PackingLine[];
+  entries: PackingEntry[];
 }
 
 /** One allocation, on a day on which it is packed. */
-export interface PackingEntry extends PackingLine, Omit<PackingList, "lines"> {
+export interface PackingEntry extends PackingLine {
   date: LocalDate;
+  customerName: string;
+  deliveryDate: LocalDate;
+  orderId: string;
+  varietyId: string;
 }
 
 function isAllocationAvailable(planting: Planting, { deliveryDate }: Allocation): boolean {
@@ -34,11 +40,13 @@ function isAllocationAvailable(planting: Planting, { deliveryDate }: Allocation)
 export function listPackingEntries(planting: Planting): PackingEntry[] {
   const harvestDate = getSchedule(planting).dates.harvestStart;
   return planting.allocations.flatMap((allocation) => {
-    const { customerName, deliveryDate, grams, trayCount } = allocation;
+    const { orderId, customerName, deliveryDate, grams, trayCount } = allocation;
     const entry = {
       date: deliveryDate,
       customerName,
       deliveryDate,
+      orderId,
+      varietyId: planting.varietyId,
       varietyName: planting.varietySnapshot.name,
       grams: trayCount === undefined ? grams : 0,
       trayCount: trayCount ?? 0,
@@ -50,10 +58,18 @@ export function listPackingEntries(planting: Planting): PackingEntry[] {
   });
 }
 
-function compareEntries(first: PackingEntry, second: PackingEntry): number {
+type Delivery = Pick<PackingList, "customerName" | "deliveryDate">;
+
+function compareDeliveries(first: Delivery, second: Delivery): number {
   return (
     compareDates(first.deliveryDate, second.deliveryDate) ||
-    first.customerName.localeCompare(second.customerName) ||
+    first.customerName.localeCompare(second.customerName)
+  );
+}
+
+function compareEntries(first: PackingEntry, second: PackingEntry): number {
+  return (
+    compareDeliveries(first, second) ||
     first.varietyName.localeCompare(second.varietyName) ||
     Number(second.isAvailable) - Number(first.isAvailable)
   );
@@ -66,9 +82,10 @@ export function buildPackingLists(entries: readonly PackingEntry[]): PackingList
     const { customerName, deliveryDate, varietyName, grams, trayCount, isAvailable } = entry;
     let list = lists.at(-1);
     if (list?.customerName !== customerName || list.deliveryDate !== deliveryDate) {
-      list = { customerName, deliveryDate, lines: [] };
+      list = { customerName, deliveryDate, lines: [], entries: [] };
       lists.push(list);
     }
+    list.entries.push(entry);
     const line = list.lines.at(-1);
     if (line?.varietyName === varietyName && line.isAvailable === isAvailable) {
       line.grams += grams;
@@ -78,4 +95,16 @@ export function buildPackingLists(entries: readonly PackingEntry[]): PackingList
     }
   }
   return lists;
+}
+
+/** Adds an empty list for each of `customerNames` that has none for `deliveryDate`. */
+export function addMissingLists(
+  lists: PackingList[],
+  customerNames: readonly string[],
+  deliveryDate: LocalDate,
+): PackingList[] {
+  const missingLists = customerNames
+    .filter((name) => !lists.some((list) => list.customerName === name && list.deliveryDate === deliveryDate))
+    .map((customerName): PackingList => ({ customerName, deliveryDate, lines: [], entries: [] }));
+  return missingLists.length === 0 ? lists : lists.concat(missingLists).sort(compareDeliveries);
 }

@@ -19,6 +19,8 @@ export interface WorkIndex {
   /** The dates on which an open planting has an entry, in no particular order. */
   openDates: LocalDate[];
   getEntries: DayLookup;
+  /** The customers who get a packing list even without an allocation, by delivery date. */
+  customerNamesByDate: ReadonlyMap<LocalDate, readonly string[]>;
 }
 
 type PlantingEntries = Pick<DayEntries, "jobs" | "packingEntries">;
@@ -89,7 +91,11 @@ export function createHistoryLookup(finishedPlantings: readonly Planting[]): Day
   };
 }
 
-export function createWorkIndex(openPlantings: readonly Planting[], getHistory: DayLookup): WorkIndex {
+export function createWorkIndex(
+  openPlantings: readonly Planting[],
+  getHistory: DayLookup,
+  customerNamesByDate: WorkIndex["customerNamesByDate"] = new Map(),
+): WorkIndex {
   const openDays = indexByDate(openPlantings);
   function getEntries(date: LocalDate): DayEntries {
     const history = getHistory(date);
@@ -101,7 +107,7 @@ export function createWorkIndex(openPlantings: readonly Planting[], getHistory: 
       germinatingVarietyNames: open.germinatingVarietyNames,
     };
   }
-  return { openPlantings, openDates: [...openDays.keys()], getEntries };
+  return { openPlantings, openDates: [...openDays.keys()], getEntries, customerNamesByDate };
 }
 
 /** Indexes any plantings in one step, and skips the deleted ones. */

@@ -1,7 +1,7 @@
 import type { DateRange } from "@/domain/calendar/periods";
 import { listDates, type LocalDate } from "@/domain/dates/localDate";
 import { compareJobs, type Job, listOverdueJobs, listOvernightSoakJobs } from "@/domain/workSheet/jobs";
-import { buildPackingLists, type PackingList } from "@/domain/workSheet/packingLists";
+import { addMissingLists, buildPackingLists, type PackingList } from "@/domain/workSheet/packingLists";
 import type { WorkIndex } from "@/domain/workSheet/workIndex";
 
 export interface WorkDay {
@@ -23,7 +23,11 @@ export function buildWorkDay(index: WorkIndex, date: LocalDate, includesReadyToC
   return {
     date,
     jobs: jobs.filter((job) => includesReadyToCut || job.action !== "readyToCut").sort(compareJobs),
-    packingLists: buildPackingLists(packingEntries),
+    packingLists: addMissingLists(
+      buildPackingLists(packingEntries),
+      index.customerNamesByDate.get(date) ?? [],
+      date,
+    ),
     germinatingVarietyNames: [...new Set(germinatingVarietyNames)].sort(),
   };
 }

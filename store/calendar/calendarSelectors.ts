@@ -10,6 +10,7 @@ import { createHistoryLookup, createWorkIndex } from "@/domain/workSheet/workInd
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectFinishedPlantings, selectOpenPlantings } from "@/store/plantings/plantingSelectors";
 import type { RootState } from "@/store/storeTypes";
+import { selectCustomersPastSowingDate } from "@/store/workSheet/packingSelectors";
 
 // The default memoizer would keep a result for every date that was ever selected.
 const keepLastResult = { memoize: lruMemoize, argsMemoize: lruMemoize };
@@ -21,7 +22,7 @@ const selectFirstWeekday = (state: RootState): number => state.settings.firstWee
 const selectHistoryLookup = createSelector([selectFinishedPlantings], createHistoryLookup, keepLastResult);
 
 const selectWorkIndex = createSelector(
-  [selectOpenPlantings, selectHistoryLookup],
+  [selectOpenPlantings, selectHistoryLookup, selectCustomersPastSowingDate],
   createWorkIndex,
   keepLastResult,
 );

@@ -15,7 +15,14 @@ const formatters = createFormatters({
 
 function renderPage(plantings: Planting[], today: string) {
   const workSheet = buildWorkSheet(indexPlantings(plantings), { startDate: today, dayCount: 1 }, today);
-  return renderWorkSheetPage(workSheet, { today, formatters });
+  const packingContext = {
+    today,
+    ordersById: new Map(),
+    blendsById: new Map(),
+    getCrop: () => undefined,
+    requirements: [],
+  };
+  return renderWorkSheetPage(workSheet, { today, formatters, packingContext });
 }
 
 test("prints the grower's text as text", () => {
