@@ -13,6 +13,7 @@ import { deviceFiles, deviceMailer, devicePrinter } from "@/services/device/devi
 import { deviceNetwork } from "@/services/device/deviceNetwork";
 import { devicePickers } from "@/services/device/devicePickers";
 import { deviceSyncTokenStore } from "@/services/device/deviceSyncTokenStore";
+import { installRandomUuid } from "@/services/device/installRandomUuid";
 import { readAppConfig } from "@/services/device/readAppConfig";
 import { readDeviceLocale } from "@/services/device/readDeviceLocale";
 
@@ -21,6 +22,7 @@ const TAXONOMY_TIMEOUT_MS = 10_000;
 
 /** Call once, before the first render: it installs global error handlers and holds the splash screen. */
 export function createDeviceServices(): AppServices {
+  installRandomUuid(randomUUID);
   const clock: Clock = { getNow: () => new Date() };
   return {
     config: readAppConfig(),

@@ -66,14 +66,8 @@ export function shareCsv(name: CsvName): AppThunk<Promise<void>> {
   };
 }
 
-/** ical-generator calls `crypto.randomUUID` for each event, even one with an id, and Hermes has no `crypto`. */
-function installRandomUuid(createId: () => string): void {
-  const runtime = globalThis as { crypto?: { randomUUID?: () => string } };
-  (runtime.crypto ??= {}).randomUUID ??= createId;
-}
-
 export function shareJobCalendar(): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { clock, createId, files, locale }) => {
+  return (_dispatch, getState, { clock, files, locale }) => {
     const state = getState();
     const { formatWeight } = selectFormatters(state, locale);
 
@@ -90,7 +84,6 @@ export function shareJobCalendar(): AppThunk<Promise<void>> {
       };
     }
 
-    installRandomUuid(createId);
     const jobs = listUpcomingJobs(selectOpenPlantings(state), state.today);
     const text = serializeJobCalendar(jobs, {
       name: i18n.t("spreadsheets:calendar.name"),

@@ -4,6 +4,7 @@ import Papa from "papaparse";
 
 import { addLoss, isFinished } from "@/domain/plantings/harvests";
 import { shiftOpenEvents } from "@/domain/plantings/scheduleEdits";
+import { installRandomUuid } from "@/services/device/installRandomUuid";
 import { saveRecords } from "@/store/records/recordThunks";
 import { shareCsv, shareJobCalendar } from "@/store/spreadsheets/exportThunks";
 import { importContent, previewContent } from "@/test/store/spreadsheets/previewContent";
@@ -196,10 +197,11 @@ describe("the iCalendar file", () => {
     expect(secondUids).toEqual(firstUids);
   });
 
-  test("is written on a runtime without crypto, as Hermes is", async () => {
+  test("needs only installRandomUuid on a runtime without crypto, such as Hermes", async () => {
     const descriptor = Object.getOwnPropertyDescriptor(globalThis, "crypto");
     Object.defineProperty(globalThis, "crypto", { value: undefined, writable: true, configurable: true });
     try {
+      installRandomUuid(() => "unused-id");
       expect(
         parseEvents(await exportText({ plantings: [buildPlanting()] }, shareJobCalendar())),
       ).toHaveLength(5);
