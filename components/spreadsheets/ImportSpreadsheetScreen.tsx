@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SaveResult } from "@/components/common/SaveResult";
 import { useToast } from "@/components/common/useToast";
+import { useGuardedTask } from "@/components/hooks/useGuardedTask";
 import { useServices } from "@/components/hooks/useServices";
 import { useAppDispatch } from "@/components/hooks/useStore";
 import { FileChoice } from "@/components/spreadsheets/FileChoice";
-import { ImportResult } from "@/components/spreadsheets/ImportResult";
 import { PreviewView } from "@/components/spreadsheets/PreviewView";
 import type { SheetKind } from "@/domain/spreadsheets/columns";
-import { hasOpenPlantings } from "@/domain/spreadsheets/importPlan";
 import type { ImportPreview } from "@/domain/spreadsheets/importTypes";
 import type { Table } from "@/domain/spreadsheets/table";
-import { offerNotificationsAfterSave } from "@/store/notifications/permissionThunks";
+import { flushStorage } from "@/store/persistence/flushStorage";
 import { type ChangeReceipt, undoChange } from "@/store/records/recordThunks";
 import { confirmImport } from "@/store/spreadsheets/importThunks";
 
@@ -25,17 +25,14 @@ export default function ImportSpreadsheetScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const { showToast } = useToast();
+  const { isRunning, runTask } = useGuardedTask();
   const [step, setStep] = useState<Step>({ name: "file" });
 
-  function saveImport(preview: ImportPreview, kind: SheetKind): void {
-    setStep({
-      name: "result",
-      kind,
-      rowCount: preview.addedRows.length,
-      receipt: dispatch(confirmImport(preview)),
-    });
-    haptics.playSuccess();
-    if (hasOpenPlantings(preview)) void dispatch(offerNotificationsAfterSave());
+  async function saveImport(preview: ImportPreview, kind: SheetKind): Promise<void> {
+    const receipt = dispatch(confirmImport(preview));
+    if (await dispatch(flushStorage())) haptics.playSuccess();
+    else haptics.playWarning();
+    setStep({ name: "result", kind, rowCount: preview.addedRows.length, receipt });
   }
 
   function undoImport(receipt: ChangeReceipt): void {
@@ -48,11 +45,26 @@ export default function ImportSpreadsheetScreen(): ReactElement {
     case "file":
       return <FileChoice onTableRead={(table) => setStep({ name: "preview", table })} />;
     case "preview":
-      return <PreviewView table={step.table} onConfirm={saveImport} />;
+      return (
+        <PreviewView
+          table={step.table}
+          isSaving={isRunning}
+          onConfirm={(preview, kind) =>
+            runTask(() => saveImport(preview, kind), {
+              context: "Importing a spreadsheet",
+              failureMessage: t("import.saveFailed"),
+            })
+          }
+        />
+      );
     case "result":
       return (
-        <ImportResult
-          message={t(`done.${step.kind}`, { count: step.rowCount })}
+        <SaveResult
+          headerTitle={t("import.title")}
+          savedText={{ title: t("done.title"), message: t(`done.${step.kind}`, { count: step.rowCount }) }}
+          unsavedText={{ title: t("unsaved.title"), message: t("unsaved.message") }}
+          closeLabel={t("done.close")}
+          undoLabel={t("done.undo")}
           onUndo={() => undoImport(step.receipt)}
         />
       );

@@ -33,7 +33,10 @@ export function PreviewList(props: PreviewProps): ReactElement {
   const [cropKey, setCropKey] = useState<string | null>(null);
   const tab = chosenTab ?? (preview.addedRows.length > 0 ? "added" : "skipped");
   const rows = tab === "added" ? preview.addedRows : preview.skippedRows;
-  const items = useMemo((): Item[] => [...preview.unknownCrops, "tabs", ...rows], [preview, rows]);
+  const items = useMemo(
+    (): Item[] => (preview.missingFields.length > 0 ? [] : [...preview.unknownCrops, "tabs", ...rows]),
+    [preview, rows],
+  );
 
   function renderContent(item: Item): ReactElement {
     if (item === "tabs") {

@@ -12,16 +12,17 @@ import { useLeaveConfirmation } from "@/components/common/useLeaveConfirmation";
 import { PreviewList } from "@/components/spreadsheets/PreviewList";
 import { useImportPreview } from "@/components/spreadsheets/useImportPreview";
 import type { SheetKind } from "@/domain/spreadsheets/columns";
-import { createDefaultChoices, listOpenQuestions } from "@/domain/spreadsheets/importPlan";
+import { createDefaultChoices, findImportBlocker } from "@/domain/spreadsheets/importPlan";
 import type { ImportPreview } from "@/domain/spreadsheets/importTypes";
 import type { Table } from "@/domain/spreadsheets/table";
 
 interface PreviewViewProps {
   table: Table;
+  isSaving: boolean;
   onConfirm: (preview: ImportPreview, kind: SheetKind) => void;
 }
 
-export function PreviewView({ table, onConfirm }: PreviewViewProps): ReactElement {
+export function PreviewView({ table, isSaving, onConfirm }: PreviewViewProps): ReactElement {
   const { t } = useTranslation("spreadsheets");
   const [defaultChoices] = useState(() => createDefaultChoices(table));
   const [choices, setChoices] = useState(defaultChoices);
@@ -38,12 +39,12 @@ export function PreviewView({ table, onConfirm }: PreviewViewProps): ReactElemen
       );
     }
     const count = preview.addedRows.length;
-    const hasOpenQuestion = listOpenQuestions(preview, choices).length > 0;
-    const label = count === 0 ? t("preview.nothingNew") : t(`preview.confirm.${choices.kind}`, { count });
+    const blocker = findImportBlocker(preview, choices);
     return (
       <Button
-        label={hasOpenQuestion ? t("preview.answerFirst") : label}
-        isDisabled={status !== "ready" || hasOpenQuestion || count === 0}
+        label={blocker ? t(`preview.blocker.${blocker}`) : t(`preview.confirm.${choices.kind}`, { count })}
+        isDisabled={status !== "ready" || blocker !== undefined}
+        isLoading={isSaving}
         onPress={() => onConfirm(preview, choices.kind)}
       />
     );

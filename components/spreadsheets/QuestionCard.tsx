@@ -6,7 +6,12 @@ import { ListRow } from "@/components/common/ListRow";
 import { RadioGroup } from "@/components/common/RadioGroup";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import type { DateOrder } from "@/domain/spreadsheets/dateCell";
-import type { Question, WeightUnitOption } from "@/domain/spreadsheets/importTypes";
+import type {
+  ChartTraySize,
+  Question,
+  WeightBasis,
+  WeightUnitOption,
+} from "@/domain/spreadsheets/importTypes";
 import { shortenCell } from "@/store/spreadsheets/importText";
 
 interface QuestionCardProps {
@@ -37,6 +42,10 @@ export function QuestionCard({ question, answer, onChange }: QuestionCardProps):
         };
       case "weightUnit":
         return { label: t(`question.unit.${value as WeightUnitOption}`) };
+      case "weightBasis":
+        return { label: t(`question.basis.${value as WeightBasis}`) };
+      case "traySize":
+        return { label: t(`question.size.${value as ChartTraySize}`) };
       case "year":
         return { label: value };
     }

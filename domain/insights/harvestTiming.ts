@@ -19,7 +19,7 @@ export function calculateHarvestTiming(
   for (const planting of plantings) {
     const date = getFirstHarvestDate(planting);
     if (date === undefined || date < range.startDate || date > range.endDate) continue;
-    const dayCount = countDaysToHarvest(planting.plantDate, date);
+    const dayCount = countDaysToHarvest(planting, date);
     if (dayCount !== undefined) dayCounts.push(dayCount);
   }
   const medianDays = getUpperMedian(dayCounts);

@@ -23,7 +23,7 @@ export function listRecentDaysToHarvest(plantings: readonly Planting[], today: L
   for (const planting of plantings) {
     const date = getFirstHarvestDate(planting);
     if (date === undefined || date < minimumDate) continue;
-    const dayCount = countDaysToHarvest(planting.plantDate, date);
+    const dayCount = countDaysToHarvest(planting, date);
     if (dayCount !== undefined) samples.push({ date, dayCount });
   }
   return samples

@@ -37,6 +37,8 @@ const harvestSchema = z.object({
   trayCount: trayCountSchema,
   grams: gramsSchema.optional(),
   isSecondCut: z.boolean(),
+  /** The planned day that an import used as `date`. Any edit that changes `date` makes it a recorded one. */
+  assumedDate: localDateSchema.optional(),
 });
 
 const lossSchema = z.object({

@@ -12,6 +12,7 @@ import {
   RowError,
   WEIGHT_UNIT_OPTIONS,
 } from "@/domain/spreadsheets/importTypes";
+import { memoizeByText } from "@/domain/spreadsheets/memoizeByText";
 import {
   DECIMAL_SEPARATORS,
   detectDecimalSeparator,
@@ -28,34 +29,38 @@ const DATE_FIELDS = ["plantDate", "harvestedOn"] as const;
 const WEIGHT_FIELDS = [
   "yieldGrams",
   "yieldGramsPerTray",
+  "seedGrams",
   "seedGramsPerTray",
   "totalSeedGrams",
   "seedingRateGPer1020",
   "typicalYieldGPer1020",
 ] as const;
 const YEAR_OFFSETS = [1, 0, -1, -2, -3];
+/** These questions are asked for each column. The others are asked once for the file. */
+const COLUMN_QUESTION_SUFFIXES: Partial<Record<Question["type"], string>> = {
+  weightUnit: "Unit",
+  weightBasis: "Basis",
+};
 
-function memoize<Value>(compute: (key: string) => Value): (key: string) => Value {
-  const values = new Map<string, Value>();
-  return (key) => {
-    const value = values.get(key) ?? compute(key);
-    values.set(key, value);
-    return value;
-  };
+function cleanCell(cell: string): string {
+  const text = unescapeFormula(cell).trim();
+  return NO_VALUE.test(text) ? "" : text;
 }
 
 /** Reads typed values from rows, with the conventions that the whole file or the grower's answers settle. */
 export class CellReader {
   /** The questions that the cells read so far have raised, by id. */
   readonly questions = new Map<string, Question>();
+  readonly table: Table;
 
-  private readonly table: Table;
   private readonly choices: ImportChoices;
   private readonly context: ImportContext;
   private readonly parseDate;
   private readonly dateOrders;
   private readonly decimalSeparator;
   private readonly parseQuantity;
+  private readonly cleanCell = memoizeByText(cleanCell);
+  private readonly datesByCell = new Map<string, LocalDate>();
   private readonly columnUnits = new Map<Field, Unit | undefined>();
 
   constructor(table: Table, choices: ImportChoices, context: ImportContext) {
@@ -63,10 +68,10 @@ export class CellReader {
     this.choices = choices;
     this.context = context;
     const year = Number(choices.answers.year ?? getDateParts(context.today).year);
-    this.parseDate = memoize((cell) => parseDateCell(cell, year));
+    this.parseDate = memoizeByText((cell) => parseDateCell(cell, year));
     this.dateOrders = findCommonOrders(this.listDistinctCells(DATE_FIELDS).map(this.parseDate));
     this.decimalSeparator = detectDecimalSeparator(this.listDistinctCells(WEIGHT_FIELDS));
-    this.parseQuantity = memoize((cell) => parseQuantity(cell, this.decimalSeparator));
+    this.parseQuantity = memoizeByText((cell) => parseQuantity(cell, this.decimalSeparator));
   }
 
   /** Returns the cell exactly as it was exported. */
@@ -77,9 +82,8 @@ export class CellReader {
 
   /** Returns "" for a placeholder such as "N/A". */
   readText(row: TableRow, field: Field): string {
-    if (this.choices.columns[field] === undefined) return "";
-    const text = this.readRawText(row, field).trim();
-    return NO_VALUE.test(text) ? "" : text;
+    const index = this.choices.columns[field];
+    return index === undefined ? "" : this.cleanCell(row.cells[index] ?? "");
   }
 
   /** Joins a crop and its cultivar as the handbook does: "Radish, Rambo". */
@@ -104,15 +108,16 @@ export class CellReader {
   readDate(row: TableRow, field: Field, startDate?: LocalDate): LocalDate | undefined {
     const cell = this.readText(row, field);
     if (cell === "") return undefined;
-    const date = this.resolveDateOrder(cell, field);
+    const date = this.datesByCell.get(cell) ?? this.resolveDateOrder(cell, field);
+    this.datesByCell.set(cell, date);
     if (this.parseDate(cell).hasYear) return date;
     const { year } = getDateParts(startDate ?? this.context.today);
     if (startDate === undefined) {
-      this.askQuestion(
+      this.askChoice(
         "year",
         field,
         cell,
-        YEAR_OFFSETS.map((offset) => ({ value: String(year + offset) })),
+        YEAR_OFFSETS.map((offset) => String(year + offset)),
       );
       return date;
     }
@@ -125,10 +130,15 @@ export class CellReader {
     const cell = this.readText(row, field);
     if (cell === "") return undefined;
     const quantity = this.resolveDecimalSeparator(cell, field);
-    const cellUnit = quantity.unit ?? this.getColumnUnit(field, unit) ?? this.askWeightUnit(field, cell);
+    const cellUnit =
+      quantity.unit ??
+      this.getColumnUnit(field, unit) ??
+      this.askChoice("weightUnit", field, cell, WEIGHT_UNIT_OPTIONS) ??
+      this.context.weightUnit;
     if (UNITS[cellUnit].dimension !== UNITS[unit].dimension) {
       throw new RowError({ reason: "numberInvalid", field, cell });
     }
+    if (cellUnit === unit) return quantity;
     const factor = UNITS[cellUnit].factor / UNITS[unit].factor;
     const minimum = roundToDecimals(quantity.minimum * factor, 6);
     return {
@@ -149,14 +159,32 @@ export class CellReader {
     throw new RowError({ reason: "invalidValue", field: invalidField, cell, validationKey: issue?.message });
   }
 
-  private listDistinctCells(fields: readonly Field[]): string[] {
-    const cells = new Set<string>();
-    for (const field of fields) for (const row of this.table.rows) cells.add(this.readText(row, field));
-    return [...cells];
+  getHeading(field: Field): string {
+    return this.table.headings[this.choices.columns[field] ?? -1] ?? "";
   }
 
-  private getHeading(field: Field): string {
-    return this.table.headings[this.choices.columns[field] ?? -1] ?? "";
+  /** Asks a question whose options are plain `values`, and returns the answer if it is one of them. */
+  askChoice<Value extends string>(
+    type: Question["type"],
+    field: Field,
+    example: string,
+    values: readonly Value[],
+  ): Value | undefined {
+    const answer = this.askQuestion(
+      type,
+      field,
+      example,
+      values.map((value) => ({ value })),
+    );
+    return values.find((value) => value === answer);
+  }
+
+  private listDistinctCells(fields: readonly Field[]): string[] {
+    const cells = new Set<string>();
+    const matchedFields = fields.filter((field) => this.choices.columns[field] !== undefined);
+    for (const field of matchedFields)
+      for (const row of this.table.rows) cells.add(this.readText(row, field));
+    return [...cells];
   }
 
   /** Records the question, and returns the grower's answer if there is one. */
@@ -166,7 +194,8 @@ export class CellReader {
     example: string,
     options: Question["options"],
   ): string | undefined {
-    const id = type === "weightUnit" ? `${field}Unit` : type;
+    const idSuffix = COLUMN_QUESTION_SUFFIXES[type];
+    const id = idSuffix === undefined ? type : `${field}${idSuffix}`;
     if (!this.questions.has(id))
       this.questions.set(id, { id, type, heading: this.getHeading(field), example, options });
     return this.choices.answers[id];
@@ -211,16 +240,5 @@ export class CellReader {
       this.columnUnits.set(field, headingUnit ?? (dimension === "weight" ? undefined : defaultUnit));
     }
     return this.columnUnits.get(field);
-  }
-
-  /** Until it is answered, the preview uses the unit from the settings. */
-  private askWeightUnit(field: Field, cell: string): Unit {
-    const answer = this.askQuestion(
-      "weightUnit",
-      field,
-      cell,
-      WEIGHT_UNIT_OPTIONS.map((value) => ({ value })),
-    );
-    return WEIGHT_UNIT_OPTIONS.find((unit) => unit === answer) ?? this.context.weightUnit;
   }
 }

@@ -32,6 +32,7 @@ export const FIELDS_BY_KIND = {
     "daysToHarvest",
     "yieldGrams",
     "yieldGramsPerTray",
+    "seedGrams",
     "seedGramsPerTray",
     "totalSeedGrams",
     "details",
@@ -65,6 +66,7 @@ const FALLBACK_NAME_RULE: HeadingRule = ["name", /\b(?:crop|variety|micro ?green
 const RULES_BY_KIND: Record<SheetKind, readonly HeadingRule[]> = {
   plantings: [
     ...COMMON_RULES,
+    ["plantDate", /^actual (?:sow|sowing|plant|planting|seeding)(?: date)?$/],
     [
       "plantDate",
       /^(?=.*\b(?:date|on|day)\b).*\b(?:sow|sown|sowed|sowing|plant|planted|planting|seeded|seeding)\b/,
@@ -75,6 +77,7 @@ const RULES_BY_KIND: Record<SheetKind, readonly HeadingRule[]> = {
     ],
     ["plantDate", /^(?:date|day|when)$/],
     ["daysToHarvest", /^(?:(?:actual )?days to (?:harvest|maturity)|(?:grow|growing|harvest) days|dtm|dth)$/],
+    ["harvestedOn", /^actual (?:harvest|cut) date\b/],
     [
       "harvestedOn",
       /^(?:actual )?(?:(?:harvest|harvested|cut) (?:date|on|day)|date (?:of )?(?:harvest|harvested|cut))\b/,
@@ -83,13 +86,17 @@ const RULES_BY_KIND: Record<SheetKind, readonly HeadingRule[]> = {
     ["totalSeedGrams", /^(?=.*\btotal\b).*\bseeds?\b/],
     [
       "seedGramsPerTray",
-      /^(?!.*\b(?:lot|source|supplier|cost|price))(?:seed(?:s|ing)?|sowing)\b.*\b(?:weight|wt|rate|density|amount|used|tray|flat|g|gm|grams|oz)\b|^density\b/,
+      /^(?!.*\b(?:lot|source|supplier|cost|price))(?:seed(?:s|ing)?|sowing)\b.*\b(?:rate|density|tray|flat)\b|^density\b/,
+    ],
+    [
+      "seedGrams",
+      /^(?!.*\b(?:lot|source|supplier|cost|price|left|remaining|stock))(?:(?:seed(?:s|ing)?|sowing)\b.*\b(?:weight|wt|amount|used|g|gm|grams|oz|lbs?|kg)\b|(?:g|grams|oz|ounces|weight) (?:of )?(?:seeds?|sown)\b)/,
     ],
     [
       "yieldGrams",
-      /^(?:total |actual |net )?(?:yield|(?:harvest(?:ed)?|cut) (?:weight|wt|yield|amount|g|grams|oz|lbs?|kg)\b|weight$|(?:grams|ounces|pounds|oz|lbs?|kg)(?: harvested| cut)?$)/,
+      /^(?:total |actual |net )?(?:yield|(?:harvest(?:ed)?|cut) (?:weight|wt|yield|amount|g|grams|oz|lbs?|kg)\b|(?:weight|grams|ounces|pounds|oz|lbs?|kg) (?:harvested|cut)$)/,
     ],
-    ["harvestedOn", /^(?:harvest|harvested|cut)$/],
+    ["harvestedOn", /^(?:actual )?(?:harvest|harvested|cut)$/],
     [
       "trayCount",
       /^(?:(?:#|no|num|number|qty|total|how many) ?(?:of )?)?(?:1020 )?(?:trays|flats)(?: (?:sown|planted|seeded|count|qty|#|1020|10x20))?$/,
@@ -107,9 +114,12 @@ const RULES_BY_KIND: Record<SheetKind, readonly HeadingRule[]> = {
     ["presoakHours", /soak.*\b(?:time|hours?|hrs?|h)\b/],
     ["presoakHours", /soak(?!.*\bdate\b)/],
     ["germinationDays", /^(?!.*(?:%|\b(?:rate|temp|date))).*\b(?:germ|sprout)/],
-    ["stackDays", /^(?!.*\bdate\b).*\b(?:stack|weighted|under weight|weight (?:days|time))/],
+    ["stackDays", /^(?!.*\bdate\b).*\b(?:stack|weighted|under weight|weight (?:days|time|duration))/],
     ["blackoutDays", /^(?!.*\bdate\b).*\b(?:black ?out|dark|cover)/],
-    ["typicalYieldGPer1020", /\byield\b|\bharvest (?:weight|wt)\b/],
+    [
+      "typicalYieldGPer1020",
+      /^(?!.*(?:%|\b(?:ratio|1010|10 ?x ?10|5 ?x ?5|sq|m2)\b)).*\b(?:yield|harvest (?:weight|wt))\b/,
+    ],
     [
       "harvestMaxDays",
       /^(?=.*\b(?:harvest|maturity|dtm)\b).*(?:\b(?:max|maximum|last|latest|end|until)\b|harvest to\b)/,
@@ -130,6 +140,10 @@ const RULES_BY_KIND: Record<SheetKind, readonly HeadingRule[]> = {
   ],
 };
 
+// Neither says whether it is the weight of the seed or of the harvest.
+const BARE_WEIGHT = /^(?:total |actual |net )?(?:weight|wt|grams|ounces|pounds|oz|lbs?|kg)$/;
+const BARE_WEIGHT_PER_TRAY = /^(?:g|grams|oz|ounces) (?:per )?(?:tray|flat)$/;
+
 const MAX_HEADING_LENGTH = 80;
 
 /** "seedingRateGPer1020" gives "seeding rate g per 1020". */
@@ -148,13 +162,23 @@ export function matchColumns(headings: readonly string[], kind: SheetKind): Colu
     [heading, heading.replace(/\([^()]*\)/, "")].map(normalizeHeading),
   );
   const columns: ColumnMap = {};
-  for (const [field, pattern] of RULES_BY_KIND[kind]) {
-    if (columns[field] !== undefined) continue;
-    const index = freeHeadings.findIndex((forms) => forms.some((form) => pattern.test(form)));
-    if (index === -1) continue;
+
+  function applyRule([field, pattern]: HeadingRule, startIndex = 0): void {
+    if (columns[field] !== undefined) return;
+    const index = freeHeadings.findIndex(
+      (forms, columnIndex) => columnIndex >= startIndex && forms.some((form) => pattern.test(form)),
+    );
+    if (index === -1) return;
     columns[field] = index;
     freeHeadings[index] = [];
   }
+
+  for (const rule of RULES_BY_KIND[kind]) applyRule(rule);
+  if (kind === "varieties") return columns;
+  // To the right of the harvest date, a bare weight is the yield. Elsewhere the grower matches it.
+  applyRule(["yieldGrams", BARE_WEIGHT], columns.harvestedOn ?? Infinity);
+  const hasYieldColumn = (columns.yieldGrams ?? columns.yieldGramsPerTray) !== undefined;
+  if (hasYieldColumn) applyRule(["seedGramsPerTray", BARE_WEIGHT_PER_TRAY]);
   return columns;
 }
 

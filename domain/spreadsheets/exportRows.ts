@@ -1,4 +1,5 @@
-import { compareDates, countDaysBetween, type LocalDate } from "@/domain/dates/localDate";
+import { compareDates, type LocalDate } from "@/domain/dates/localDate";
+import { countDaysToHarvest } from "@/domain/learnedTimings/daysToHarvest";
 import { getHarvestedOn, getYieldGrams } from "@/domain/plantings/harvests";
 import { getOutcomeKind, isLoss, listOutcomes, type OutcomeKind } from "@/domain/plantings/outcomes";
 import type { LossReason, Planting } from "@/domain/plantings/planting";
@@ -96,7 +97,7 @@ export function listHarvestRows(plantings: readonly Planting[], labels: ValueLab
         trayCount: outcome.trayCount,
         ...(isLoss(outcome)
           ? { lossReason: labels[outcome.reason] }
-          : { grams: outcome.grams, daysToHarvest: countDaysBetween(planting.plantDate, outcome.date) }),
+          : { grams: outcome.grams, daysToHarvest: countDaysToHarvest(planting, outcome.date) }),
         plantDate: planting.plantDate,
         trayLabel: planting.trayLabel,
         lotNumber: planting.seedLot?.lotNumber,

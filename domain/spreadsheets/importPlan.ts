@@ -1,4 +1,3 @@
-import { isFinished } from "@/domain/plantings/harvests";
 import type { UserRecordLists } from "@/domain/records/collections";
 import { CellReader } from "@/domain/spreadsheets/cellReader";
 import {
@@ -50,7 +49,9 @@ function findLayoutReason(
 }
 
 interface ImportPlanner {
-  /** Call once for each row, in order. */
+  /** Empty while a required column is missing, which would skip every row for the same reason. */
+  rows: readonly TableRow[];
+  /** Call once for each of `rows`, in order. */
   planRow: (row: TableRow) => AddedRow | SkippedRow;
   buildPreview: (plannedRows: readonly (AddedRow | SkippedRow)[]) => ImportPreview;
 }
@@ -60,6 +61,7 @@ export function createImportPlanner(
   choices: ImportChoices,
   context: ImportContext,
 ): ImportPlanner {
+  const missingFields = listMissingFields(choices.columns, choices.kind);
   const reader = new CellReader(table, choices, context);
   const unknownCrops = new Map<string, UnknownCrop>();
   const readRow =
@@ -68,6 +70,7 @@ export function createImportPlanner(
       : createVarietyRowReader(reader, context);
 
   return {
+    rows: missingFields.length > 0 ? [] : table.rows,
     planRow: (row) => {
       const { rowNumber } = row;
       const reason = findLayoutReason(reader, row, table.headings);
@@ -84,7 +87,7 @@ export function createImportPlanner(
       skippedRows: plannedRows.filter((row) => "reason" in row),
       questions: [...reader.questions.values()],
       unknownCrops: [...unknownCrops.values()],
-      missingFields: listMissingFields(choices.columns, choices.kind),
+      missingFields,
     }),
   };
 }
@@ -93,14 +96,20 @@ export function listOpenQuestions({ questions }: ImportPreview, { answers }: Imp
   return questions.filter(({ id, options }) => !options.some(({ value }) => value === answers[id]));
 }
 
+/** Returns why the import cannot be confirmed yet. */
+export function findImportBlocker(
+  preview: ImportPreview,
+  choices: ImportChoices,
+): "missingColumn" | "openQuestion" | "noRows" | undefined {
+  if (preview.missingFields.length > 0) return "missingColumn";
+  if (listOpenQuestions(preview, choices).length > 0) return "openQuestion";
+  return preview.addedRows.length === 0 ? "noRows" : undefined;
+}
+
 /** Counts the rows that `closesPastPlantings` applies to. */
 export function countPastPlantings({ addedRows }: ImportPreview): number {
   return addedRows.filter(({ notes }) => notes.includes("assumedHarvest") || notes.includes("overdue"))
     .length;
-}
-
-export function hasOpenPlantings({ addedRows }: ImportPreview): boolean {
-  return addedRows.some((row) => "planting" in row && !isFinished(row.planting));
 }
 
 export interface UsedColumn {

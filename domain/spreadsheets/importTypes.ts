@@ -28,10 +28,17 @@ export interface ImportChoices {
 export const WEIGHT_UNIT_OPTIONS = ["g", "oz", "lb", "kg"] as const;
 export type WeightUnitOption = (typeof WEIGHT_UNIT_OPTIONS)[number];
 
+export const WEIGHT_BASES = ["perTray", "total"] as const;
+export type WeightBasis = (typeof WEIGHT_BASES)[number];
+
+/** The tray that a chart's weights are for: a 1020, or the size in the settings. */
+export const CHART_TRAY_SIZES = ["standard", "own"] as const;
+export type ChartTraySize = (typeof CHART_TRAY_SIZES)[number];
+
 /** Something that the file does not settle. */
 export interface Question {
   id: string;
-  type: "dateOrder" | "year" | "decimalSeparator" | "weightUnit";
+  type: "dateOrder" | "year" | "decimalSeparator" | "weightUnit" | "weightBasis" | "traySize";
   heading: string;
   /** The first cell that raised the question. */
   example: string;

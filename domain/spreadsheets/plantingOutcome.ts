@@ -16,6 +16,8 @@ export interface RowOutcome {
   status: "open" | "harvested" | "discarded" | undefined;
   lossReason: LossReason;
   harvestedOn: LocalDate | undefined;
+  /** False when `harvestedOn` is absent or comes from a plan. */
+  isHarvestDateRecorded: boolean;
   yieldGrams: number | undefined;
 }
 
@@ -45,9 +47,12 @@ function createOutcome(
   return { id: `${id}-outcome`, date, trayCount };
 }
 
-function recordHarvest(planting: Planting, date: LocalDate, grams?: number): Planting {
-  const harvest = { ...createOutcome(planting, date), grams, isSecondCut: false };
-  return { ...checkPastEvents(planting, date), harvests: [harvest] };
+function recordHarvest(
+  planting: Planting,
+  fields: Pick<Harvest, "date" | "grams" | "assumedDate">,
+): Planting {
+  const harvest = { ...createOutcome(planting, fields.date), ...fields, isSecondCut: false };
+  return { ...checkPastEvents(planting, fields.date), harvests: [harvest] };
 }
 
 function moveHarvestWindow(planting: Planting, startDate: LocalDate): Planting {
@@ -59,7 +64,7 @@ function moveHarvestWindow(planting: Planting, startDate: LocalDate): Planting {
 /** Records `outcome` on a new planting. The steps that lie in the past become done, so none is overdue. */
 export function applyRowOutcome(
   planting: Planting,
-  { status, lossReason, harvestedOn, yieldGrams }: RowOutcome,
+  { status, lossReason, harvestedOn, isHarvestDateRecorded, yieldGrams }: RowOutcome,
   today: LocalDate,
   closesPastPlantings: boolean,
 ): OutcomeResult {
@@ -71,16 +76,19 @@ export function applyRowOutcome(
     const loss = { ...createOutcome(planting, getEarlierDate(date, latestDate)), reason: lossReason };
     return { planting: { ...checkPastEvents(planting, loss.date), losses: [loss] } };
   }
-  const hasHarvestValue = (harvestedOn ?? yieldGrams) !== undefined;
+  const harvest = { date, grams: yieldGrams };
+  const assumedHarvest = { ...harvest, assumedDate: date };
+  const hasHarvestValue = isHarvestDateRecorded || yieldGrams !== undefined;
   if (status !== "open" && date <= today && (hasHarvestValue || status === "harvested")) {
-    const note = harvestedOn === undefined ? "assumedHarvestDate" : undefined;
-    return { planting: recordHarvest(planting, date, yieldGrams), note };
+    return isHarvestDateRecorded
+      ? { planting: recordHarvest(planting, harvest) }
+      : { planting: recordHarvest(planting, assumedHarvest), note: "assumedHarvestDate" };
   }
 
   const planned = harvestedOn === undefined ? planting : moveHarvestWindow(planting, harvestedOn);
   const isPast = getSchedule(planned).dates.harvestEnd < today;
   if (isPast && closesPastPlantings)
-    return { planting: recordHarvest(planned, date, yieldGrams), note: "assumedHarvest" };
+    return { planting: recordHarvest(planned, assumedHarvest), note: "assumedHarvest" };
   const openNote = hasHarvestValue ? "plannedHarvest" : undefined;
   return { planting: checkPastEvents(planned, today), note: isPast ? "overdue" : openNote };
 }

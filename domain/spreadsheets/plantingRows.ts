@@ -1,8 +1,12 @@
+import { z } from "zod";
+
 import { addDays, getEarlierDate, toLocalInstant } from "@/domain/dates/localDate";
+import { isHarvestDateAssumed } from "@/domain/learnedTimings/daysToHarvest";
 import { createPlanting } from "@/domain/plantings/createPlanting";
 import { notesSchema, type Planting, plantingSchema, trayLabelSchema } from "@/domain/plantings/planting";
 import type { CellReader } from "@/domain/spreadsheets/cellReader";
 import { createCropMatcher, getCropKey } from "@/domain/spreadsheets/cropMatching";
+import { applyPreference } from "@/domain/spreadsheets/exportRows";
 import { createImportId } from "@/domain/spreadsheets/importId";
 import {
   type ImportChoices,
@@ -12,6 +16,7 @@ import {
   type RowNote,
   type UnknownCrop,
 } from "@/domain/spreadsheets/importTypes";
+import { memoizeByText } from "@/domain/spreadsheets/memoizeByText";
 import { applyRowOutcome } from "@/domain/spreadsheets/plantingOutcome";
 import {
   haveExportedValues,
@@ -19,8 +24,11 @@ import {
   readPlantingValues,
 } from "@/domain/spreadsheets/plantingValues";
 import type { TableRow } from "@/domain/spreadsheets/table";
+import { detectWeightBases } from "@/domain/spreadsheets/weightBasis";
 import type { Variety } from "@/domain/varieties/variety";
-import { getRecipe } from "@/domain/varieties/varietyPreference";
+import { getRecipe, type VarietyPreference } from "@/domain/varieties/varietyPreference";
+
+const textSchema = z.compile(z.object({ trayLabel: trayLabelSchema, notes: notesSchema }));
 
 type Identity = Pick<Planting, "varietyId" | "plantDate" | "trayCount" | "trayLabel">;
 
@@ -42,8 +50,8 @@ export function createPlantingRowReader(
   context: ImportContext,
   unknownCrops: Map<string, UnknownCrop>,
 ): (row: TableRow) => ImportedRow {
-  const matchCrop = createCropMatcher(context.varieties);
-  const varietiesByName = new Map<string, Variety | undefined>();
+  const matchCrop = memoizeByText(createCropMatcher(context.varieties));
+  const varietiesById = new Map(context.varieties.map((variety) => [variety.id, variety]));
   const exportedIds = new Set<string>();
   const fileCounts = new Map<string, number>();
   const storedCounts = new Map<string, number>();
@@ -56,14 +64,34 @@ export function createPlantingRowReader(
   }
 
   function findVariety(name: string): Variety | undefined {
-    if (!varietiesByName.has(name)) varietiesByName.set(name, matchCrop(name));
-    const matchedVariety = varietiesByName.get(name);
-    if (matchedVariety !== undefined || name === "") return matchedVariety;
+    return matchCrop(name) ?? varietiesById.get(choices.varietyIdsByCrop.get(getCropKey(name)) ?? "");
+  }
+
+  function countUnknownCrop(name: string): void {
     const key = getCropKey(name);
     const crop = unknownCrops.get(key) ?? { key, name, rowCount: 0 };
     unknownCrops.set(key, { ...crop, rowCount: crop.rowCount + 1 });
-    return context.varieties.find(({ id }) => id === choices.varietyIdsByCrop.get(key));
   }
+
+  function findPreference({ id }: Variety): VarietyPreference | undefined {
+    const preference = context.varietyPreferences.get(id);
+    return preference?.deleted ? undefined : preference;
+  }
+
+  const findTypicalWeights = memoizeByText((name) => {
+    const variety = findVariety(name);
+    if (variety === undefined) return undefined;
+    const { seedingRateGPer1020, typicalYieldGPer1020 } = applyPreference(variety, findPreference(variety));
+    return {
+      seedGrams: seedingRateGPer1020 * context.trayAreaRatio,
+      yieldGrams: typicalYieldGPer1020 && typicalYieldGPer1020 * context.trayAreaRatio,
+    };
+  });
+  const weightBases = detectWeightBases(reader, (name, field) => findTypicalWeights(name)?.[field]);
+  // A tip follows `createdAt` by an hour, so a day before today sends none.
+  const getCreatedAt = memoizeByText((plantDate) =>
+    toLocalInstant(getEarlierDate(plantDate, addDays(context.today, -1)), "12:00"),
+  );
 
   /** Undefined for a row that was not exported, or that is a copy of an earlier row. */
   function readExportedPlanting(row: TableRow): Planting | undefined {
@@ -83,13 +111,10 @@ export function createPlantingRowReader(
     exportedId?: string,
   ): ImportedRow {
     const { plantDate, trayCount = 1 } = values;
-    const trayLabel = reader.validateValue(
-      row,
-      trayLabelSchema,
-      reader.readText(row, "trayLabel"),
-      "trayLabel",
-    );
-    const notes = reader.validateValue(row, notesSchema, reader.readText(row, "notes"), "notes");
+    const { trayLabel, notes } = reader.validateValue(row, textSchema, {
+      trayLabel: reader.readText(row, "trayLabel"),
+      notes: reader.readText(row, "notes"),
+    });
     const key = getIdentityKey({ varietyId: variety.id, plantDate, trayCount, trayLabel });
     const occurrence = incrementCount(fileCounts, key);
     if (occurrence <= (storedCounts.get(key) ?? 0)) throw new RowError({ reason: "alreadyPresent" });
@@ -97,15 +122,12 @@ export function createPlantingRowReader(
     assertNotStored(id);
 
     const { trayAreaRatio, today } = context;
-    const preference = context.varietyPreferences.get(variety.id);
-    const recipe = getRecipe(variety, preference?.deleted ? undefined : preference, trayAreaRatio);
+    const recipe = getRecipe(variety, findPreference(variety), trayAreaRatio);
     recipe.seedGramsPerTray = values.seedGramsPerTray ?? recipe.seedGramsPerTray;
-    // A tip follows `createdAt` by an hour, so an earlier day sends none.
-    const createdAt = toLocalInstant(getEarlierDate(plantDate, addDays(today, -1)), "12:00");
     const { planting, note } = applyRowOutcome(
       createPlanting(
         { id, variety, recipe, plantDate, trayCount, trayAreaRatio, trayLabel, notes },
-        createdAt,
+        getCreatedAt(plantDate),
       ),
       values,
       today,
@@ -121,15 +143,18 @@ export function createPlantingRowReader(
     if (exported !== undefined) {
       assertNotStored(exported.id);
       const hasSameName = reader.readRawText(row, "name") === exported.varietySnapshot.name;
-      if (hasSameName && haveExportedValues(readPlantingValues(reader, row), exported)) {
+      if (hasSameName && haveExportedValues(readPlantingValues(reader, row, weightBases), exported)) {
         return { planting: exported, notes: [], writes: { plantings: [exported] } };
       }
     }
     const name = reader.readName(row);
     if (name === "") throw new RowError({ reason: "missingValue", field: "name" });
+    if (matchCrop(name) === undefined) countUnknownCrop(name);
     const variety = findVariety(name);
-    const values = readPlantingValues(reader, row);
+    const values = readPlantingValues(reader, row, weightBases);
     if (variety === undefined) throw new RowError({ reason: "unknownCrop", field: "name", cell: name });
+    if (exported && values.harvestedOn && isHarvestDateAssumed(exported, values.harvestedOn))
+      values.isHarvestDateRecorded = false;
     return buildPlanting(row, variety, values, exported?.id);
   };
 }

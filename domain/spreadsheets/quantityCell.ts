@@ -37,8 +37,8 @@ export type QuantityResult = Quantity | { error: "numberInvalid" | "numberAmbigu
 const INVALID = { error: "numberInvalid" } as const;
 const MAX_QUANTITY_LENGTH = 50;
 const EXPONENT_NUMBER = /^\s*\d(?:[.,]\d+)?e[+-]?\d+\s*$/i;
-/** The words around the amount in "about 25", "10+ days" and "Yes (8 hrs)". */
-const QUALIFIERS = /^(?:~|≈|about|approx\.?|ca\.?|yes[ ,:(–-]*) ?|\+(?!\s?\d)|\)$/g;
+/** The words around the amount in "about 25", "10+ days", "Day 12" and "Yes (8 hrs)". */
+const QUALIFIERS = /^(?:~|≈|about|approx\.?|ca\.?|days?|y(?:es)?[ ,:(–-]*) ?|\+(?!\s?\d)|\)$/g;
 const PER_TRAY_SUFFIX = / ?(?:\/|per) ?(?:(?:1020|10x20)(?: tray| flat)?|tray|flat)$/;
 const RANGE_SEPARATOR = / ?(?:[-‐–—−~]|\bto\b) ?/;
 const AMOUNT_AND_UNIT = /^([\d.,'’/ ]*\d\.?) ?(?:([a-z]+)\.?)?$/;

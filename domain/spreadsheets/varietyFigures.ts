@@ -1,5 +1,6 @@
 import type { CellReader } from "@/domain/spreadsheets/cellReader";
 import type { Field } from "@/domain/spreadsheets/columns";
+import { CHART_TRAY_SIZES } from "@/domain/spreadsheets/importTypes";
 import type { Unit } from "@/domain/spreadsheets/quantityCell";
 import type { TableRow } from "@/domain/spreadsheets/table";
 import { normalizeText } from "@/domain/text/search";
@@ -27,6 +28,7 @@ export const TYPICAL_FIGURES: Figures = {
 };
 
 const TYPICAL_PRESOAK_HOURS = 8;
+const STANDARD_TRAY = /10\W*(?:x\W*)?20/i;
 const NEGATIVE_ANSWER = /^(?:n|no|none|false|n\/?a|no soak(?:ing)?|not (?:needed|required)|optional)$/i;
 const POSITIVE_ANSWER = /^(?:y|yes|true|x|overnight|required|recommended)$/i;
 const DIFFICULTY_PATTERNS: readonly [Difficulty, RegExp][] = [
@@ -35,7 +37,15 @@ const DIFFICULTY_PATTERNS: readonly [Difficulty, RegExp][] = [
   ["hard", /^(?:very )?(?:hard|difficult|advanced|expert|challenging|high)$/i],
 ];
 
-export function readFigures(reader: CellReader, row: TableRow): RowFigures {
+/** Returns the area, in 1020 trays, that the weight in `field` is for. `trayAreaRatio` is the grower's own tray. */
+function resolveTrayArea(reader: CellReader, row: TableRow, field: Field, trayAreaRatio: number): number {
+  if (trayAreaRatio === 1 || STANDARD_TRAY.test(reader.getHeading(field))) return 1;
+  return reader.askChoice("traySize", field, reader.readText(row, field), CHART_TRAY_SIZES) === "own"
+    ? trayAreaRatio
+    : 1;
+}
+
+export function readFigures(reader: CellReader, row: TableRow, trayAreaRatio: number): RowFigures {
   let hasReducedRange = false;
 
   /** A range of days or hours gives its start, when the grower first checks. A range of weights gives its middle. */
@@ -43,7 +53,10 @@ export function readFigures(reader: CellReader, row: TableRow): RowFigures {
     const quantity = reader.readQuantity(row, field, unit);
     if (quantity === undefined) return undefined;
     hasReducedRange ||= quantity.minimum !== quantity.maximum;
-    if (unit === "g") return quantity.maximum === 0 ? undefined : (quantity.minimum + quantity.maximum) / 2;
+    if (unit === "g") {
+      const grams = (quantity.minimum + quantity.maximum) / 2;
+      return grams === 0 ? undefined : grams / resolveTrayArea(reader, row, field, trayAreaRatio);
+    }
     hasReducedRange ||= !Number.isInteger(quantity.minimum);
     return Math.ceil(quantity.minimum);
   }

@@ -95,7 +95,7 @@ export function createVarietyRowReader(
     const stored = context.varietyPreferences.get(variety.id);
     const previous = stored?.deleted ? undefined : stored;
     const current = applyPreference(variety, previous);
-    const given = readFigures(reader, row);
+    const given = readFigures(reader, row, context.trayAreaRatio);
     const figures = validateFigures(row, given, current);
     const haveTimingsChanged = listChangedTimingFields(figures, current).length > 0;
     const hasRateChanged =
@@ -127,7 +127,7 @@ export function createVarietyRowReader(
     name: string,
     relative: Variety | undefined,
   ): ImportedRow {
-    const given = readFigures(reader, row);
+    const given = readFigures(reader, row, context.trayAreaRatio);
     const typical = relative ?? TYPICAL_FIGURES;
     const figures = validateFigures(row, given, typical);
     const isRateHeavy = figures.seedingRateGPer1020 > MAX_SEEDING_RATE_GRAMS;

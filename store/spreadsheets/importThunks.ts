@@ -22,7 +22,7 @@ export function previewImport(
 ): AppThunk<Promise<ImportPreview>> {
   return async (_dispatch, getState) => {
     const state = getState();
-    const { planRow, buildPreview } = createImportPlanner(table, choices, {
+    const { rows, planRow, buildPreview } = createImportPlanner(table, choices, {
       plantings: state.plantings,
       varietyPreferences: state.varietyPreferences,
       varieties: selectVarieties(state),
@@ -30,9 +30,7 @@ export function previewImport(
       weightUnit: selectSettings(state).weightUnit,
       today: state.today,
     });
-    return buildPreview(
-      await mapInBatches(table.rows, planRow, (rowCount) => onProgress(rowCount / table.rows.length)),
-    );
+    return buildPreview(await mapInBatches(rows, planRow, (rowCount) => onProgress(rowCount / rows.length)));
   };
 }
 

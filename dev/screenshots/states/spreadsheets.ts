@@ -6,11 +6,12 @@ import { navigateTo } from "@/dev/browser/previewPage";
 import type { ScreenState } from "@/dev/screenshots/screenState";
 
 const UNCLEAR_LOG = [
-  "Crop;Sow date;Flats",
+  "Crop;Sow date;Flats;Seed (g)",
   "Radish;03/04/2026;2",
   "Grandmother's extra spicy windowsill mix, the second sowing;2026-08-20;999",
+  "Radish;2026-08-21;2;40",
   "Pea;next week;1",
-  "Total;;1002",
+  "Total;;1004",
 ].join("\n");
 
 function readSample(fileName: string): string {

@@ -37,6 +37,15 @@ test("stores nothing before confirmation, and undoes the import", async () => {
   expect(selectAllPlantings(store.getState())).toEqual([]);
 });
 
+test("says that the import is not saved when its write fails", async () => {
+  const { services, user } = await pickFile("Crop,Sow date\nRadish,2026-08-30");
+  services.storage.interruptAfter(0);
+
+  await user.press(screen.getByRole("button", { name: "Add 1 planting" }));
+
+  expect(screen.getByText("The import isn't saved yet")).toBeOnTheScreen();
+});
+
 test("blocks the import until the date order is answered", async () => {
   const { store, user } = await pickFile("Crop,Sow date\nRadish,03/04/2026");
   expect(screen.getByRole("button", { name: "Answer the question first" })).toBeDisabled();

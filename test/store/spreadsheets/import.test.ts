@@ -56,6 +56,13 @@ describe("file layout", () => {
     expect((await previewContent(LOG + line)).skippedRows).toMatchObject([{ rowNumber: 3, reason }]);
   });
 
+  test("skips no row while a required column is missing", async () => {
+    expect(await previewContent("Crop,Trays,Rack\nPea,2,A1")).toMatchObject({
+      missingFields: ["plantDate"],
+      skippedRows: [],
+    });
+  });
+
   test("takes units from a row below the headings", async () => {
     const { records } = await previewContent("Crop,Seed weight,Days to harvest\n,(oz),days\nMoon beans,1,9");
     expect(records[0].seedingRateGPer1020).toBeCloseTo(28.35);
