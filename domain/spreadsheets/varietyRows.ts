@@ -2,10 +2,11 @@ import { z } from "zod";
 
 import { toLocalInstant } from "@/domain/dates/localDate";
 import { listChangedTimingFields } from "@/domain/newPlanting/preferenceChanges";
+import { parseDecimal } from "@/domain/numbers/numberInput";
 import { seedGramsSchema } from "@/domain/plantings/planting";
 import type { CellReader } from "@/domain/spreadsheets/cellReader";
 import { createCropMatcher, getCropKey } from "@/domain/spreadsheets/cropMatching";
-import { formatCell } from "@/domain/spreadsheets/csv";
+import { type Cell, formatCell } from "@/domain/spreadsheets/csv";
 import { applyPreference, listVarietyCells } from "@/domain/spreadsheets/exportRows";
 import { createImportId } from "@/domain/spreadsheets/importId";
 import {
@@ -40,6 +41,13 @@ const figuresSchema = z
   .object({ ...timingsShape, seedingRateGPer1020: seedGramsSchema })
   .check(checkTimingOrder);
 const detailsSchema = z.object({ variety: varietySchema, preference: varietyPreferenceSchema.optional() });
+
+/** A spreadsheet program may write a number again in its own locale, such as "32,5" for 32.5. */
+function isExportedCell(text: string, cell: Cell): boolean {
+  if (typeof cell !== "number") return text === formatCell(cell);
+  const number = parseDecimal(text);
+  return "value" in number && formatCell(number.value) === formatCell(cell);
+}
 
 function createCustomRow(
   variety: Variety,
@@ -185,8 +193,8 @@ export function createVarietyRowReader(
     if (exported === undefined) return readCustomVariety(row, id, name, findRelative(name));
 
     const { variety, preference } = exported;
-    const isUnedited = listVarietyCells(applyPreference(variety, preference)).every(
-      ([field, cell]) => reader.readRawText(row, field) === formatCell(cell),
+    const isUnedited = listVarietyCells(applyPreference(variety, preference)).every(([field, cell]) =>
+      isExportedCell(reader.readRawText(row, field), cell),
     );
     return isUnedited ? createCustomRow(variety, preference, []) : readCustomVariety(row, id, name, variety);
   }

@@ -113,6 +113,22 @@ describe("export, then import on an empty phone", () => {
     );
   });
 
+  test("gives back a planting whose notes were moved to the last column", async () => {
+    const planting = buildPlanting({ notes: "Wet" });
+    const [{ Notes, ...cells }] = parseCsv(
+      await exportText({ plantings: [planting] }, shareCsv("plantings")),
+    );
+    const { records } = await previewContent(`${Papa.unparse([{ ...cells, Notes }])}\r\n`);
+    expect(records).toEqual([planting]);
+  });
+
+  test("gives back a variety that was saved again with decimal commas", async () => {
+    const variety = buildCustomVariety({ seedingRateGPer1020: 32.5, otherNames: ["Moon bean"] });
+    const text = await exportText({ customVarieties: [variety] }, shareCsv("varieties"));
+    const { records } = await previewContent(text.replace(",32.5,", ',"32,5",'));
+    expect(records).toMatchObject([{ seedingRateGPer1020: 32.5, otherNames: ["Moon bean"] }]);
+  });
+
   test("prefers a cell that was edited in the spreadsheet", async () => {
     const text = await exportText({ plantings: [buildPlanting()] }, shareCsv("plantings"));
     const { records } = await previewContent(text.replace("Radish,2026-09-01,1", "Radish,2026-09-01,4"));
