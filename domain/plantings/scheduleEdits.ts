@@ -8,12 +8,20 @@ import {
 import type { CheckableEventType, Planting } from "@/domain/plantings/planting";
 import { calculateBaseDates, getSchedule, isCheckableEventType } from "@/domain/plantings/schedule";
 
-/** Checking the presoak event also records the soak. No date moves. */
-export function checkEvent(planting: Planting, type: CheckableEventType, today: LocalDate): Planting {
-  const date = getSchedule(planting).dates[type];
+function checkEventOnDate(
+  planting: Planting,
+  type: CheckableEventType,
+  date: LocalDate,
+  today: LocalDate,
+): Planting {
   const checked = { ...planting, completedEvents: { ...planting.completedEvents, [type]: date } };
   if (type !== "presoak") return checked;
   return { ...checked, presoakStartedAt: planting.presoakStartedAt ?? getEarlierDate(date, today) };
+}
+
+/** Checking the presoak event also records the soak. No date moves. */
+export function checkEvent(planting: Planting, type: CheckableEventType, today: LocalDate): Planting {
+  return checkEventOnDate(planting, type, getSchedule(planting).dates[type], today);
 }
 
 export function uncheckEvent(planting: Planting, type: CheckableEventType): Planting {
@@ -27,7 +35,8 @@ export function uncheckEvent(planting: Planting, type: CheckableEventType): Plan
 export function checkPastEvents(planting: Planting, today: LocalDate): Planting {
   let checked = planting;
   for (const { type, date, done } of getSchedule(planting).events) {
-    if (!done && date < today && isCheckableEventType(type)) checked = checkEvent(checked, type, today);
+    if (!done && date < today && isCheckableEventType(type))
+      checked = checkEventOnDate(checked, type, date, today);
   }
   return checked;
 }
