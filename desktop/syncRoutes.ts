@@ -8,6 +8,7 @@ import { isLoopbackOrigin } from "@/desktop/addresses";
 import type { AppContext, AppEnvironment } from "@/desktop/companion";
 import { createToken, hashSecret, RATE_LIMIT_WINDOW_MS } from "@/desktop/pairing";
 import type { Phone } from "@/desktop/storage/dataFiles";
+import { prepareWrite } from "@/desktop/storage/records";
 import { mergeSyncRequest } from "@/domain/sync/desktopMerge";
 import { describeInvalidField, pairRequestSchema, validateSyncRequest } from "@/domain/sync/wireFormat";
 
@@ -92,7 +93,7 @@ async function handleSync(context: AppContext): Promise<Response> {
     maxServerTime: needsFullSync ? maxServerTime : Math.max(maxServerTime, Date.parse(reply.serverTime)),
   };
   const phones = store.getConfiguration().phones.map((phone) => (phone === sender ? updatedPhone : phone));
-  store.commit({ accepted, phones });
+  store.commit({ ...prepareWrite(store, accepted, { since }), phones });
   return context.json(needsFullSync ? { ...reply, needsFullSync } : reply);
 }
 

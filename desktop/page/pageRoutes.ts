@@ -14,6 +14,7 @@ import { handleEditPlanting } from "@/desktop/page/plantings/editPage";
 import { showPlantings } from "@/desktop/page/plantings/listPage";
 import { handleNewPlanting } from "@/desktop/page/plantings/newPage";
 import { handleNewOutcome, removeOutcome } from "@/desktop/page/plantings/outcomePage";
+import { applyReplacedVersion, dismissReplacedVersion } from "@/desktop/page/plantings/replacedActions";
 import { checkStep, shiftSteps } from "@/desktop/page/plantings/stepActions";
 import { deleteRecord, restoreRecord } from "@/desktop/page/recordActions";
 import { handleEditSeedSource, handleNewSeedSource } from "@/desktop/page/seedSources/editorPage";
@@ -45,6 +46,8 @@ export function createPageRoutes(): Hono<AppEnvironment> {
   routes.post("/planting/shift", shiftSteps);
   routes.on(FORM_METHODS, "/planting/outcome", handleNewOutcome);
   routes.post("/planting/outcome/remove", removeOutcome);
+  routes.post("/replaced/apply", applyReplacedVersion);
+  routes.post("/replaced/dismiss", dismissReplacedVersion);
 
   routes.get("/seed-sources", showSeedSources);
   routes.on(FORM_METHODS, "/seed-sources/new", handleNewSeedSource);

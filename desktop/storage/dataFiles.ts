@@ -7,6 +7,7 @@ import { z } from "zod";
 import { getErrorMessage, StartupError } from "@/desktop/startupError";
 import { WEIGHT_UNITS } from "@/domain/numbers/weight";
 import { dateTimeSchema } from "@/domain/records/record";
+import { replacedVersionSchema } from "@/domain/sync/syncState";
 import { describeInvalidField, wireChangeSchema } from "@/domain/sync/wireFormat";
 
 const DATA_FORMAT_VERSION = 1;
@@ -24,12 +25,24 @@ const phoneSchema = z.object({
   maxServerTime: z.int().optional(),
 });
 
+const configurationSchema = z.object({
+  phones: z.array(phoneSchema),
+  weightUnit: z.enum(WEIGHT_UNITS).optional(),
+  replacedVersions: z.array(replacedVersionSchema).optional(),
+});
+
+const receivedChangeSchema = z.object({
+  change: wireChangeSchema,
+  receiptTime: z.int(),
+  desktopEntries: z.array(z.object({ id: z.string(), receiptTime: z.int() })).optional(),
+});
+
 const dataFileSchema = z.object({
   formatVersion: z.literal(DATA_FORMAT_VERSION),
   /** A snapshot holds every record. Any other file holds the records of one write. */
   isSnapshot: z.boolean(),
-  configuration: z.object({ phones: z.array(phoneSchema), weightUnit: z.enum(WEIGHT_UNITS).optional() }),
-  records: z.array(z.object({ change: wireChangeSchema, receiptTime: z.int() })),
+  configuration: configurationSchema,
+  records: z.array(receivedChangeSchema),
 });
 
 const newerVersionSchema = z.object({ formatVersion: z.int().gt(DATA_FORMAT_VERSION) });

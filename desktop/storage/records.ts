@@ -4,8 +4,9 @@ import { toLocalDate } from "@/domain/dates/localDate";
 import type { Planting } from "@/domain/plantings/planting";
 import { getNextUpdatedAt } from "@/domain/records/record";
 import type { SeedSource } from "@/domain/seeds/seedSource";
-import { acceptChanges } from "@/domain/sync/desktopMerge";
-import { getChangeKey, getSyncKey, type LocalChange } from "@/domain/sync/syncState";
+import { type TrackedWrite, trackDesktopEntries, type WriteSource } from "@/domain/sync/desktopEntries";
+import { acceptChanges, type DesktopRecords } from "@/domain/sync/desktopMerge";
+import { getChangeKey, getSyncKey, type LocalChange, type ReplacedVersion } from "@/domain/sync/syncState";
 import {
   convertChangeToWire,
   convertPlantingFromWire,
@@ -29,6 +30,12 @@ function convertPlanting(record: WirePlanting): Planting {
     plantingsByWireRecord.set(record, planting);
   }
   return planting;
+}
+
+function convertChange({ kind, record }: WireChange): LocalChange {
+  return kind === "planting"
+    ? { kind, record: convertPlanting(record) }
+    : { kind, record: convertSeedSourceFromWire(record, undefined) };
 }
 
 /** Also finds a deleted planting. */
@@ -60,6 +67,28 @@ export function listSeedSources({ records }: DataStore): SeedSource[] {
   return sources;
 }
 
+export interface ReplacedPlanting {
+  version: ReplacedVersion;
+  replaced: Planting;
+  current: Planting;
+}
+
+/** The page enters no purchases or corrections, so each replaced version is a planting's. */
+export function listReplacedPlantings(store: DataStore): ReplacedPlanting[] {
+  const { replacedVersions = [] } = store.getConfiguration();
+  return replacedVersions.flatMap((version) => {
+    const { kind, record } = version.change;
+    if (kind !== "planting") return [];
+    return { version, replaced: record, current: findPlanting(store, record.id) ?? record };
+  });
+}
+
+/** Returns the update that commits `accepted` together with the versions that it replaces. */
+export function prepareWrite(store: DataStore, accepted: DesktopRecords, source: WriteSource): TrackedWrite {
+  const { replacedVersions = [] } = store.getConfiguration();
+  return trackDesktopEntries({ records: store.records, accepted, replacedVersions, source, convertChange });
+}
+
 /** Stores an edit made on the page. The stored record's unknown fields are kept. */
 export function saveChange({ store, getNow }: Companion, change: LocalChange): void {
   const now = getNow();
@@ -69,5 +98,5 @@ export function saveChange({ store, getNow }: Companion, change: LocalChange): v
   const edit = { kind, record: { ...storedRecord, ...record, updatedAt } } as WireChange;
   // One invalid record would make every phone reject its replies, and would stop the next start-up.
   wireChangeSchema.parse(edit);
-  store.commit({ accepted: acceptChanges(store.records, [edit], now) });
+  store.commit(prepareWrite(store, acceptChanges(store.records, [edit], now), "desktop"));
 }

@@ -9,6 +9,8 @@ export interface ReceivedChange {
   change: WireChange;
   /** Milliseconds since the epoch, by the desktop's clock. Unique, and increasing with each write. */
   receiptTime: number;
+  /** The record's entries that were entered on the desktop, each with the time of the write that added it. */
+  desktopEntries?: { id: string; receiptTime: number }[];
 }
 
 /** The desktop's current version of each record, by `getChangeKey`. */

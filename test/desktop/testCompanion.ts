@@ -64,8 +64,8 @@ export function createTestCompanion(directory = createTestDirectory()) {
 
   async function pairPhone() {
     const { token } = await (await postJson("/pair", { code: pairing.getCode()!.digits })).json();
-    const sync = (changes: unknown[] = []) =>
-      postJson("/sync", { since: null, changes }, { Authorization: `Bearer ${token}` });
+    const sync = (changes: unknown[] = [], since: string | null = null) =>
+      postJson("/sync", { since, changes }, { Authorization: `Bearer ${token}` });
     const fetchRecords = async () =>
       (await (await sync()).json()).changes.map(({ record }: { record: object }) => record);
     return { token, sync, fetchRecords };

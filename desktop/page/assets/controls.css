@@ -114,7 +114,7 @@ button {
 .banner span {
   flex: 1;
 }
-.banner .button {
+.banner .button:not(.primary, .dialog *) {
   background: var(--surface);
 }
 

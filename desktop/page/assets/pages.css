@@ -164,3 +164,19 @@ tbody tr:hover {
   font-variant-numeric: tabular-nums;
   letter-spacing: 0.14em;
 }
+
+.banner.replaced {
+  flex-wrap: wrap;
+  padding: 14px 16px;
+}
+.replaced > .icon {
+  align-self: start;
+}
+.replaced > .grow {
+  flex-basis: 240px;
+}
+.replaced > .grow > :is(p, ul) {
+  margin-top: 4px;
+  color: var(--text);
+  font-weight: 400;
+}

@@ -5,6 +5,7 @@ import type { AppContext } from "@/desktop/companion";
 import { buildUrl, getRevision } from "@/desktop/page/pageContext";
 import { type Html, type HtmlContent, renderAlert, renderPostButton } from "@/desktop/page/parts/elements";
 import { renderIcon } from "@/desktop/page/parts/icons";
+import { renderReplacedNotices } from "@/desktop/page/plantings/replacedNotices";
 import { i18n } from "@/i18n/i18n";
 
 const SECTIONS = [
@@ -20,6 +21,7 @@ const NOTICES = [
   "settingsSaved",
   "deleted",
   "restored",
+  "dismissed",
   "revoked",
   "outdated",
   "notPlanted",
@@ -94,7 +96,7 @@ export function renderPage(context: AppContext, page: Page): PageResponse {
           ${renderNavigation(page)}
           <main class="${width}">
             <div id="offline" hidden>${renderAlert(i18n.t("desktop:offline"))}</div>
-            ${renderNotice(context)}
+            ${renderNotice(context)} ${isLive && renderReplacedNotices(context)}
             <div class="heading">
               ${backLink}
               <div class="titles">

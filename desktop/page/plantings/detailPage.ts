@@ -25,16 +25,10 @@ import {
 import { type PageResponse, renderPage } from "@/desktop/page/parts/layout";
 import { listRecordableKinds } from "@/desktop/page/plantings/outcomePage";
 import { renderCheckbox } from "@/desktop/page/plantings/stepActions";
-import { describeTrays, renderStageTag } from "@/desktop/page/plantings/summary";
+import { describeOutcome, describeTrays, renderStageTag } from "@/desktop/page/plantings/summary";
 import { renderDeleteButton } from "@/desktop/page/recordActions";
 import { countRemainingTrays, getYieldGrams, isFinished } from "@/domain/plantings/harvests";
-import {
-  canRemoveOutcome,
-  getOutcomeKind,
-  isLoss,
-  listOutcomes,
-  type Outcome,
-} from "@/domain/plantings/outcomes";
+import { canRemoveOutcome, getOutcomeKind, listOutcomes, type Outcome } from "@/domain/plantings/outcomes";
 import { listTimelineEntries, type TimelineEntry } from "@/domain/plantings/overview";
 import { getTotalSeedGrams, type Planting } from "@/domain/plantings/planting";
 import { canShiftOpenEvents } from "@/domain/plantings/scheduleEdits";
@@ -84,9 +78,7 @@ function renderOutcome(
   { formatters }: ViewContext,
 ): Html {
   const kind = getOutcomeKind(outcome);
-  let detail: string = t("outcome.unweighed");
-  if (isLoss(outcome)) detail = i18n.t(`steps:lossReason.${outcome.reason}`);
-  else if (outcome.grams !== undefined) detail = formatters.formatWeight(outcome.grams);
+  const { title, detail } = describeOutcome(outcome, formatters);
   const removeButton = renderConfirmButton({
     id: `remove-${index}`,
     url: buildUrl("/planting/outcome/remove", {
@@ -100,10 +92,8 @@ function renderOutcome(
   });
   return html`<li>
     <div class="grow">
-      <strong
-        >${t(`outcome.${kind}.name`)}, ${i18n.t("steps:trayCount", { count: outcome.trayCount })}</strong
-      >
-      <p class="muted">${formatters.formatDate(outcome.date)} · ${detail}</p>
+      <strong>${title}</strong>
+      <p class="muted">${detail}</p>
     </div>
     ${canRemoveOutcome(planting, outcome.id) && removeButton}
   </li>`;
