@@ -41,7 +41,15 @@ export function describeLabel(
   return { name: planting.varietySnapshot.name, lines: lines.filter((line) => line.text !== "") };
 }
 
+/** Scanners read all eight masks, and scoring them to choose one takes most of the encoding time. */
+const MASK_PATTERN = 2;
+
 /** Black on white in every theme. Level M lets a scanner read a label with 15% of its code soiled. */
 export function renderLabelQrCode(plantingId: string): string {
-  return renderSVG(buildLabelCode(plantingId), { ecc: "M", border: 3, pixelSize: 1 });
+  return renderSVG(buildLabelCode(plantingId), {
+    ecc: "M",
+    border: 3,
+    pixelSize: 1,
+    maskPattern: MASK_PATTERN,
+  });
 }
