@@ -26,10 +26,12 @@ export function FarmTile({ title, caption, icon, tone, isWarning, onPress }: Far
     <Card
       onPress={onPress}
       accessibilityLabel={`${title}, ${caption}`}
-      padding="compact"
-      className={isLargeText ? "w-full flex-row items-center gap-3" : "grow basis-2/5 items-center gap-2"}
+      padding="none"
+      className={
+        isLargeText ? "w-full flex-row items-center gap-3 p-3" : "grow basis-2/5 items-center gap-1 p-2.5"
+      }
     >
-      <IconBadge icon={icon} tone={tone} size={52} />
+      <IconBadge icon={icon} tone={tone} size={44} />
       <View className="shrink">
         <AppText weight="semibold" className={textClass}>
           {title}

@@ -37,7 +37,7 @@ export function FarmTiles(): ReactElement {
   }
 
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="flex-row flex-wrap gap-2.5">
       <FarmTile
         title={t("orders.title")}
         caption={orderCount === 0 ? t("orders.purpose") : t("orders.due", { count: dueDeliveryCount })}

@@ -11,7 +11,7 @@ import { useAppearance } from "@/components/theme/useAppearance";
 import { selectHasOutcomes, selectOutcomeSummary } from "@/store/insights/insightSelectors";
 
 const PERIOD = "eightWeeks";
-const CHART_HEIGHT = 76;
+const ILLUSTRATION_HEIGHT = 76;
 
 export function RecentHarvestCard(): ReactElement {
   const { t } = useTranslation("insights");
@@ -21,8 +21,8 @@ export function RecentHarvestCard(): ReactElement {
 
   if (summary.harvest.plantingCount > 0) {
     return (
-      <Card>
-        <HarvestChart summary={summary} period={PERIOD} height={CHART_HEIGHT} />
+      <Card padding="none" className="px-4 py-3">
+        <HarvestChart summary={summary} period={PERIOD} isCompact />
       </Card>
     );
   }
@@ -36,7 +36,7 @@ export function RecentHarvestCard(): ReactElement {
           {t("harvest.emptyMessage")}
         </AppText>
       </View>
-      {!isLargeText && <SproutBars height={CHART_HEIGHT} />}
+      {!isLargeText && <SproutBars height={ILLUSTRATION_HEIGHT} />}
     </Card>
   );
 }

@@ -12,8 +12,6 @@ import { useInsightText } from "@/components/insights/useInsightText";
 import type { OutcomeSummary } from "@/domain/insights/insights";
 import type { InsightPeriod } from "@/domain/insights/period";
 
-const CHART_HEIGHT = 130;
-
 /** The harvest chart, and its figures as a list, newest first. */
 export function HarvestCard({
   summary,
@@ -28,7 +26,7 @@ export function HarvestCard({
   const { buckets, weeksPerBucket } = summary.harvest;
   return (
     <Card padding="none" className="px-4 pt-4">
-      <HarvestChart summary={summary} period={period} height={CHART_HEIGHT} />
+      <HarvestChart summary={summary} period={period} />
       <View className="pt-3">
         <Divider />
       </View>

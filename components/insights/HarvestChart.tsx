@@ -12,18 +12,20 @@ import type { InsightPeriod } from "@/domain/insights/period";
 
 /** From this loss rate on, the tag has the warning tone. */
 const HIGH_LOSS_RATE = 0.1;
+const PLOT_HEIGHT = 130;
+const COMPACT_PLOT_HEIGHT = 56;
 
 interface HarvestChartProps {
   summary: OutcomeSummary;
   period: InsightPeriod;
-  height: number;
+  isCompact?: boolean;
 }
 
 /** The content of a card. It charts weight, or trays when no cut was weighed. */
 export function HarvestChart({
   summary: { harvest, losses },
   period,
-  height,
+  isCompact = false,
 }: HarvestChartProps): ReactElement {
   const { t } = useTranslation("insights");
   const { formatWeight, formatShortDate, formatDateWithYear } = useFormatters();
@@ -55,13 +57,13 @@ export function HarvestChart({
   ];
 
   return (
-    <View className="gap-2">
+    <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <View accessible className="shrink">
           <AppText variant="caption" color="textMuted">
             {t(`harvest.heading.${period}`)}
           </AppText>
-          <AppText variant="display">{formatAmount(harvest)}</AppText>
+          <AppText variant={isCompact ? "title" : "display"}>{formatAmount(harvest)}</AppText>
         </View>
         {losses && (
           <Tag
@@ -76,7 +78,12 @@ export function HarvestChart({
       </View>
       {plantingCount > 0 && (
         <>
-          <BarChart title={chartTitle} bars={bars} height={height} />
+          <BarChart
+            title={chartTitle}
+            bars={bars}
+            quantity={isWeighed ? "weight" : "count"}
+            height={isCompact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT}
+          />
           <AppText variant="caption" color="textMuted">
             {notes.filter(Boolean).join(" · ")}
           </AppText>
