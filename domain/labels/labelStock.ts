@@ -14,7 +14,10 @@ export interface LabelStock {
   columnGap: number;
 }
 
-/** Avery 5162 and Avery L7163. */
+/**
+ * Avery 5162 as in the gLabels templates, and Avery L7163 as in Snipe-IT's copy of the Word template. gLabels
+ * gives L7163 a column gap of 3.9.
+ */
 export const LABEL_STOCKS: Record<PaperName, LabelStock> = {
   letter: { pageWidth: 215.9, pageHeight: 279.4, labelWidth: 101.6, labelHeight: 33.867, columnGap: 4.763 },
   a4: { pageWidth: 210, pageHeight: 297, labelWidth: 99.1, labelHeight: 38.1, columnGap: 2.5 },
