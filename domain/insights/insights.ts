@@ -1,8 +1,8 @@
 import { calculateHarvestTiming, type HarvestTiming } from "@/domain/insights/harvestTiming";
 import { calculateHarvestTotals, type HarvestTotals } from "@/domain/insights/harvestTotals";
 import { calculateLossStatistics, type LossStatistics } from "@/domain/insights/lossStatistics";
-import { restrictToRange, type WeekRange } from "@/domain/insights/period";
-import { calculateSeedCost, type SeedCost } from "@/domain/insights/seedCost";
+import type { WeekRange } from "@/domain/insights/period";
+import { calculateSeedCostsByVarietyId, type SeedCost } from "@/domain/insights/seedCost";
 import type { Planting } from "@/domain/plantings/planting";
 import { calculateMeasuredYield } from "@/domain/plantings/yieldStatistics";
 import { groupByVariety } from "@/domain/seeds/groupByVariety";
@@ -16,6 +16,8 @@ export interface OutcomeSummary {
 
 export interface InsightContext {
   range: WeekRange;
+  /** The result of `restrictToRange`. */
+  plantingsInRange: readonly Planting[];
   varietiesById: ReadonlyMap<string, Variety>;
   seedPrices: SeedPrices;
   /** The area of the grower's tray relative to a 1020 tray. */
@@ -36,47 +38,47 @@ export interface VarietyInsights {
   seedCost: SeedCost | undefined;
 }
 
-export function summarizeOutcomes(plantings: readonly Planting[], range: WeekRange): OutcomeSummary {
-  const plantingsInRange = restrictToRange(plantings, range);
+/** `plantingsInRange` must be restricted to `range`. */
+export function summarizeOutcomes(plantingsInRange: readonly Planting[], range: WeekRange): OutcomeSummary {
   return {
     harvest: calculateHarvestTotals(plantingsInRange, range),
     losses: calculateLossStatistics(plantingsInRange),
   };
 }
 
-/** `varietyPlantings` must share one variety. Undefined when none has an outcome in the range. */
-function calculateVarietyInsights(
-  varietyPlantings: readonly Planting[],
-  { range, varietiesById, seedPrices, trayAreaRatio }: InsightContext,
-): VarietyInsights | undefined {
-  const plantings = restrictToRange(varietyPlantings, range);
-  if (plantings[0] === undefined) return undefined;
-  const { varietyId, varietySnapshot } = plantings[0];
-  const variety = varietiesById.get(varietyId);
-  const measuredYield = calculateMeasuredYield(plantings);
-  return {
-    varietyId,
-    name: (variety ?? varietySnapshot).name,
-    variety,
-    plantingCount: plantings.length,
-    trayYield: measuredYield && {
-      grams: measuredYield.gramsPer1020 * trayAreaRatio,
-      typicalGrams: variety?.typicalYieldGPer1020 && variety.typicalYieldGPer1020 * trayAreaRatio,
-      plantingCount: measuredYield.plantingCount,
-    },
-    timing: calculateHarvestTiming(varietyPlantings, range),
-    losses: calculateLossStatistics(plantings),
-    seedCost: calculateSeedCost(plantings, seedPrices),
-  };
-}
-
-/** The variety with the most plantings in the range comes first. */
+/** Omits the varieties without an outcome in the range. The one with the most plantings comes first. */
 export function listVarietyInsights(
   plantings: readonly Planting[],
-  context: InsightContext,
+  { range, plantingsInRange, varietiesById, seedPrices, trayAreaRatio }: InsightContext,
 ): VarietyInsights[] {
-  return [...groupByVariety(plantings).values()]
-    .flatMap((varietyPlantings) => calculateVarietyInsights(varietyPlantings, context) ?? [])
+  // In a long history, a pass in stored order has far fewer CPU cache misses than one for each variety.
+  const seedCostsByVarietyId = calculateSeedCostsByVarietyId(plantingsInRange, seedPrices);
+  const unrestrictedPlantingsByVarietyId = groupByVariety(plantings);
+
+  function calculateVarietyInsights([varietyId, varietyPlantings]: [
+    string,
+    readonly Planting[],
+  ]): VarietyInsights {
+    const variety = varietiesById.get(varietyId);
+    const measuredYield = calculateMeasuredYield(varietyPlantings);
+    return {
+      varietyId,
+      name: variety?.name ?? varietyPlantings[0]?.varietySnapshot.name ?? varietyId,
+      variety,
+      plantingCount: varietyPlantings.length,
+      trayYield: measuredYield && {
+        grams: measuredYield.gramsPer1020 * trayAreaRatio,
+        typicalGrams: variety?.typicalYieldGPer1020 && variety.typicalYieldGPer1020 * trayAreaRatio,
+        plantingCount: measuredYield.plantingCount,
+      },
+      timing: calculateHarvestTiming(unrestrictedPlantingsByVarietyId.get(varietyId) ?? [], range),
+      losses: calculateLossStatistics(varietyPlantings),
+      seedCost: seedCostsByVarietyId.get(varietyId),
+    };
+  }
+
+  return [...groupByVariety(plantingsInRange)]
+    .map(calculateVarietyInsights)
     .sort(
       (first, second) => second.plantingCount - first.plantingCount || first.name.localeCompare(second.name),
     );

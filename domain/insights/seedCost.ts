@@ -8,37 +8,64 @@ export interface SeedCost {
   plantingCount: number;
 }
 
-/**
- * Unweighed trays add neither cost nor weight. The seed of lost trays is spread over all cut trays, so the
- * weighed ones bear only their share of it. Undefined without a weighed first cut that has a seed price.
- */
-export function calculateSeedCost(plantings: readonly Planting[], prices: SeedPrices): SeedCost | undefined {
-  let harvestedGrams = 0;
-  let weighedCost = 0;
-  let cutCost = 0;
-  let lostCost = 0;
-  let plantingCount = 0;
-  for (const planting of plantings) {
-    const seedPrice = getSeedPricePerGram(prices, planting);
-    if (seedPrice === undefined) continue;
-    const trayCost = seedPrice * planting.seedGramsPerTray;
-    let plantingGrams = 0;
-    let hasWeighedFirstCut = false;
-    for (const { grams, isSecondCut, trayCount } of planting.harvests) {
-      plantingGrams += grams ?? 0;
-      if (isSecondCut) continue;
-      cutCost += trayCount * trayCost;
-      if (grams === undefined) continue;
-      weighedCost += trayCount * trayCost;
-      hasWeighedFirstCut = true;
-    }
-    for (const loss of planting.losses) lostCost += loss.trayCount * trayCost;
-    if (hasWeighedFirstCut) harvestedGrams += plantingGrams;
-    if (hasWeighedFirstCut || planting.losses.length > 0) plantingCount += 1;
-  }
-  if (harvestedGrams === 0) return undefined;
+interface SeedCostTotals {
+  harvestedGrams: number;
+  weighedCost: number;
+  cutCost: number;
+  lostCost: number;
+  plantingCount: number;
+}
 
+function addPlanting(totals: SeedCostTotals, planting: Planting, seedPricePerGram: number): void {
+  const trayCost = seedPricePerGram * planting.seedGramsPerTray;
+  let plantingGrams = 0;
+  let hasWeighedFirstCut = false;
+  for (const { grams, isSecondCut, trayCount } of planting.harvests) {
+    plantingGrams += grams ?? 0;
+    if (isSecondCut) continue;
+    totals.cutCost += trayCount * trayCost;
+    if (grams === undefined) continue;
+    totals.weighedCost += trayCount * trayCost;
+    hasWeighedFirstCut = true;
+  }
+  for (const loss of planting.losses) totals.lostCost += loss.trayCount * trayCost;
+  if (hasWeighedFirstCut) totals.harvestedGrams += plantingGrams;
+  if (hasWeighedFirstCut || planting.losses.length > 0) totals.plantingCount += 1;
+}
+
+function calculatePricePerGram({ harvestedGrams, weighedCost, cutCost, lostCost }: SeedCostTotals): number {
   // Free seed makes `cutCost` 0.
   const weighedShare = cutCost === 0 ? 1 : weighedCost / cutCost;
-  return { pricePerGram: (weighedCost + lostCost * weighedShare) / harvestedGrams, plantingCount };
+  return (weighedCost + lostCost * weighedShare) / harvestedGrams;
+}
+
+/**
+ * Unweighed trays add neither cost nor weight. The seed of lost trays is spread over all cut trays, so the
+ * weighed ones bear only their share of it. Omits a variety without a weighed first cut that has a seed price.
+ */
+export function calculateSeedCostsByVarietyId(
+  plantings: readonly Planting[],
+  prices: SeedPrices,
+): ReadonlyMap<string, SeedCost> {
+  const totalsByVarietyId = new Map<string, SeedCostTotals>();
+  for (const planting of plantings) {
+    const seedPricePerGram = getSeedPricePerGram(prices, planting);
+    if (seedPricePerGram === undefined) continue;
+    let totals = totalsByVarietyId.get(planting.varietyId);
+    if (totals === undefined) {
+      totals = { harvestedGrams: 0, weighedCost: 0, cutCost: 0, lostCost: 0, plantingCount: 0 };
+      totalsByVarietyId.set(planting.varietyId, totals);
+    }
+    addPlanting(totals, planting, seedPricePerGram);
+  }
+
+  const seedCosts = new Map<string, SeedCost>();
+  for (const [varietyId, totals] of totalsByVarietyId) {
+    if (totals.harvestedGrams === 0) continue;
+    seedCosts.set(varietyId, {
+      pricePerGram: calculatePricePerGram(totals),
+      plantingCount: totals.plantingCount,
+    });
+  }
+  return seedCosts;
 }

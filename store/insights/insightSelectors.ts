@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
 import { listVarietyInsights, summarizeOutcomes, type VarietyInsights } from "@/domain/insights/insights";
-import { getWeekRange, hasOutcome, type InsightPeriod } from "@/domain/insights/period";
+import { getWeekRange, hasOutcome, type InsightPeriod, restrictToRange } from "@/domain/insights/period";
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectFinishedPlantings, selectOpenPlantings } from "@/store/plantings/plantingSelectors";
 import { selectSeedPrices } from "@/store/seeds/seedSourceSelectors";
@@ -36,15 +36,24 @@ const selectWeekRange = createSelector(
   getWeekRange,
 );
 
+const selectPlantingsInRange = createSelector([selectPlantingsWithOutcome, selectWeekRange], restrictToRange);
+
 export const selectOutcomeSummary = createSelector(
-  [selectPlantingsWithOutcome, selectWeekRange],
+  [selectPlantingsInRange, selectWeekRange],
   summarizeOutcomes,
 );
 
 export const selectVarietyInsightsList = createSelector(
-  [selectPlantingsWithOutcome, selectWeekRange, selectVarietiesById, selectSeedPrices, selectTrayAreaRatio],
-  (plantings, range, varietiesById, seedPrices, trayAreaRatio) =>
-    listVarietyInsights(plantings, { range, varietiesById, seedPrices, trayAreaRatio }),
+  [
+    selectPlantingsWithOutcome,
+    selectWeekRange,
+    selectPlantingsInRange,
+    selectVarietiesById,
+    selectSeedPrices,
+    selectTrayAreaRatio,
+  ],
+  (plantings, range, plantingsInRange, varietiesById, seedPrices, trayAreaRatio) =>
+    listVarietyInsights(plantings, { range, plantingsInRange, varietiesById, seedPrices, trayAreaRatio }),
 );
 
 /** Undefined when the variety has no harvest and no loss in `period`. */
@@ -58,7 +67,7 @@ export function selectVarietyInsights(
 
 export const selectVarietyOutcomeSummary = createSelector(
   [
-    selectPlantingsWithOutcome,
+    selectPlantingsInRange,
     selectWeekRange,
     (_state: RootState, _period: InsightPeriod, varietyId: string) => varietyId,
   ],
