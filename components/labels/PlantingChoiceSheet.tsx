@@ -4,11 +4,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/common/Button";
-import { Checkbox } from "@/components/common/Checkbox";
+import { CheckboxRow } from "@/components/common/CheckboxRow";
 import { Chip } from "@/components/common/Chip";
 import { ChipRow } from "@/components/common/ChipRow";
 import { EmptyState } from "@/components/common/EmptyState";
-import { ListRow } from "@/components/common/ListRow";
 import { SearchField } from "@/components/common/SearchField";
 import { Sheet } from "@/components/common/Sheet";
 import { useFormatters } from "@/components/hooks/useFormatters";
@@ -29,7 +28,6 @@ export function PlantingChoiceSheet({ selection, onClose }: PlantingChoiceSheetP
   const matches = searchPlantings(selection.candidates, query);
 
   function renderRow({ item: planting }: { item: Planting }): ReactElement {
-    const { name } = planting.varietySnapshot;
     const details = [
       formatDate(planting.plantDate),
       t("steps:trayCount", { count: planting.trayCount }),
@@ -38,17 +36,12 @@ export function PlantingChoiceSheet({ selection, onClose }: PlantingChoiceSheetP
       .filter(Boolean)
       .join(" · ");
     return (
-      <ListRow
-        title={name}
+      <CheckboxRow
+        title={planting.varietySnapshot.name}
         subtitle={details}
         leading={<ProductPicture varietyId={planting.varietyId} />}
-        trailing={
-          <Checkbox
-            label={t("plantings.row", { name, details })}
-            isChecked={selection.selectedIds.has(planting.id)}
-            onChange={() => selection.togglePlanting(planting)}
-          />
-        }
+        isChecked={selection.selectedIds.has(planting.id)}
+        onPress={() => selection.togglePlanting(planting)}
       />
     );
   }
@@ -72,13 +65,9 @@ export function PlantingChoiceSheet({ selection, onClose }: PlantingChoiceSheetP
           <View className="gap-1.5 pb-1">
             <SearchField label={t("plantings.search")} value={query} onChangeText={setQuery} />
             <ChipRow>
-              <Chip label={t("plantings.thisWeek")} icon="calendar-week" onPress={selection.selectThisWeek} />
-              <Chip
-                label={t("plantings.all")}
-                icon="check-all"
-                onPress={() => selection.selectOnly(matches)}
-              />
-              <Chip label={t("plantings.none")} icon="close" onPress={() => selection.selectOnly([])} />
+              <Chip label={t("plantings.thisWeek")} onPress={selection.selectThisWeek} />
+              <Chip label={t("plantings.all")} onPress={() => selection.selectOnly(matches)} />
+              <Chip label={t("plantings.none")} onPress={() => selection.selectOnly([])} />
             </ChipRow>
           </View>
         }
