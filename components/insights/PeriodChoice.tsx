@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip } from "@/components/common/Chip";
-import { ChipRow } from "@/components/common/ChipRow";
+import { SegmentedControl } from "@/components/common/SegmentedControl";
 import { INSIGHT_PERIODS, type InsightPeriod } from "@/domain/insights/period";
 
 interface PeriodChoiceProps {
@@ -13,16 +12,11 @@ interface PeriodChoiceProps {
 export function PeriodChoice({ value, onChange }: PeriodChoiceProps): ReactElement {
   const { t } = useTranslation("insights");
   return (
-    <ChipRow label={t("period.label")}>
-      {INSIGHT_PERIODS.map((period) => (
-        <Chip
-          key={period}
-          role="radio"
-          label={t(`period.${period}`)}
-          isSelected={period === value}
-          onPress={() => onChange(period)}
-        />
-      ))}
-    </ChipRow>
+    <SegmentedControl
+      label={t("period.label")}
+      options={INSIGHT_PERIODS.map((period) => ({ value: period, label: t(`period.${period}`) }))}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
