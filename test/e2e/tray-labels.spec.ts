@@ -23,6 +23,8 @@ async function openLabels(page: Page, planting: Planting) {
   await openPreview(page, { scenario: "empty" });
   const action = dataChanged({ put: { plantings: [planting] } });
   await page.evaluate((value) => void traylightPreview.store.dispatch(value), action);
+  // The first planting opens the offer of reminders.
+  await page.getByRole("button", { name: "Not now" }).click();
   await navigateTo(page, "TrayLabels");
 }
 
