@@ -9,6 +9,7 @@ import {
   collectConsoleErrors,
   PHONE_CONTEXT_OPTIONS,
   SMALL_PHONE_VIEWPORT,
+  suspendLongTimeouts,
 } from "@/dev/browser/previewContext";
 import { changeAppearance, openPreview, waitForIdle } from "@/dev/browser/previewPage";
 import { startPreviewServer } from "@/dev/browser/previewServer";
@@ -71,6 +72,7 @@ async function captureCatalog(browser: Browser, baseURL: string, options: Screen
   const context = await browser.newContext({ ...PHONE_CONTEXT_OPTIONS, baseURL });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await blockExternalRequests(context);
+  await suspendLongTimeouts(context);
   const consoleErrors = collectConsoleErrors(context);
   const page = await context.newPage();
   await openPreview(page).finally(() => reportProblems("page load", consoleErrors.splice(0)));

@@ -17,7 +17,7 @@ export async function findLayoutFaults(page: Page, enlargeText: () => Promise<un
   return [...new Set(faults)];
 }
 
-/** Switches the open screen from the default text to LARGE_TEXT, and returns its layout faults. */
+/** Switches the open screen from the default text to LARGE_TEXT in the light theme, and returns its faults. */
 export function auditLayout(page: Page): Promise<string[]> {
-  return findLayoutFaults(page, () => changeAppearance(page, LARGE_TEXT));
+  return findLayoutFaults(page, () => changeAppearance(page, { ...LARGE_TEXT, theme: "light" }));
 }

@@ -12,8 +12,10 @@ const COVERED_SCREEN_ATTRIBUTE = "data-covered-screen";
 export async function findAxeViolations(page: Page, ruleId?: string): Promise<string[]> {
   await injectAudit(page);
   await page.evaluate((name) => pageAudit.markCoveredScreens(name), COVERED_SCREEN_ATTRIBUTE);
+  // AxeBuilder evaluates its 1 MB source twice in every run, unless `axeSource` replaces it.
+  const isAxeLoaded = await page.evaluate(() => "axe" in globalThis);
   // The default mode opens a second page for each run, which only pages with frames need.
-  const builder = new AxeBuilder({ page })
+  const builder = new AxeBuilder({ page, axeSource: isAxeLoaded ? "void 0" : undefined })
     .setLegacyMode()
     .exclude(`[${COVERED_SCREEN_ATTRIBUTE}]`)
     .options({ resultTypes: ["violations"] });

@@ -5,6 +5,7 @@ import {
   collectConsoleErrors,
   PHONE_CONTEXT_OPTIONS,
   SMALL_PHONE_VIEWPORT,
+  suspendLongTimeouts,
 } from "@/dev/browser/previewContext";
 import { openPreview } from "@/dev/browser/previewPage";
 
@@ -31,6 +32,7 @@ export const test = baseTest.extend<
         baseURL: process.env.PREVIEW_URL,
       });
       await blockExternalRequests(context);
+      await suspendLongTimeouts(context);
       const consoleErrors = collectConsoleErrors(context);
       const page = await context.newPage();
       await openPreview(page);
