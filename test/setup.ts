@@ -1,8 +1,10 @@
 import "@shopify/flash-list/jestSetup";
 import "react-native-gesture-handler/jestSetup";
 import { format } from "node:util";
-import { Platform } from "react-native";
+import { Dimensions, Platform } from "react-native";
 import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
+
+import { TEST_NOW } from "@/test/support/builders";
 
 // Metro compiles this file. Here `injectData` supplies its styles.
 jest.mock("@/global.css", () => ({}));
@@ -14,9 +16,15 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+// Testing Library includes an icon's glyph in its button's accessible name, although the icon is aria-hidden.
+jest.mock("@expo/vector-icons/MaterialCommunityIcons", () => "MaterialCommunityIcons");
 
 // The stack navigator leaves timers pending that would fire after environment teardown.
-jest.useFakeTimers({ doNotFake: ["performance", "hrtime"] });
+jest.useFakeTimers({ now: TEST_NOW, doNotFake: ["performance", "hrtime"] });
+
+// React Native's mock reports a 750x1334 window with fontScale 2, which selects the large-text layouts.
+const phoneMetrics = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: phoneMetrics, screen: phoneMetrics });
 
 injectData(jest.requireActual(`../.cache/styles.${Platform.OS}.json`));
 

@@ -18,12 +18,12 @@ async function openScreen(name, params, options = {}) {
 
 describe("Handbook", () => {
   test("combines filters, and clears them from the no-match state", async () => {
-    await openScreen("Tabs", { screen: "Handbook" }, { records });
+    await openScreen("Tabs", { screen: "Handbook" }, { records, settings: { textScale: 1.6 } });
     await pressControl("Sort and filter");
     await pressControl("My plants", "switch");
     await pressControl("Show 1 variety");
     expect(screen.getByRole("button", { name: /^Garden mix/ })).toBeOnTheScreen();
-    // Jest reports a system font scale of 2, at which the chips start collapsed.
+    // At textScale 1.6 the chips start collapsed.
     await pressControl(/Filters are on/);
     await pressControl("Hard", "checkbox");
     expect(screen.getByText("No varieties match")).toBeOnTheScreen();

@@ -72,7 +72,7 @@ describe("Appearance", () => {
 
     await fireEvent(slider, "slidingStart", 100);
     await fireEvent(slider, "valueChange", 160);
-    expect(screen.getByText("Sunflower")).toHaveStyle({ fontSize: 30 });
+    expect(screen.getByText("Sunflower")).toHaveStyle({ fontSize: 24 });
     expect(store.getState().settings.textScale).toBe(1);
 
     await fireEvent(slider, "slidingComplete", 160);
