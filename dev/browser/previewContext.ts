@@ -22,7 +22,7 @@ export async function blockExternalRequests(context: BrowserContext): Promise<vo
 /** Drops timeouts of 3 seconds or more, so that a toast or a pending request outlasts an audit on any machine. */
 export async function suspendLongTimeouts(context: BrowserContext): Promise<void> {
   await context.addInitScript(() => {
-    window.setTimeout = new Proxy(window.setTimeout, {
+    window.setTimeout = new Proxy(window.setTimeout.bind(window), {
       apply(setTimeout, receiver, args: [handler: TimerHandler, delayMs?: number]): unknown {
         const [, delayMs = 0] = args;
         return delayMs >= 3_000 ? -1 : Reflect.apply(setTimeout, receiver, args);
