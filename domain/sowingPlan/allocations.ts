@@ -1,8 +1,12 @@
-import { sumBy } from "@/domain/numbers/arithmetic";
 import { FLOAT_TOLERANCE } from "@/domain/numbers/roundUp";
 import type { Order, Release } from "@/domain/orders/order";
 import type { Portion } from "@/domain/orders/portions";
 import type { Allocation, Planting } from "@/domain/plantings/planting";
+import {
+  drawByPriority,
+  listServedPortions,
+  listSuppliedAllocations,
+} from "@/domain/sowingPlan/allocationPriority";
 import { calculateCoveredAmount, type Requirement } from "@/domain/sowingPlan/requirement";
 import type { PlanInput } from "@/domain/sowingPlan/sowingPlan";
 import { isManagedAllocation } from "@/domain/sowingPlan/stock";
@@ -11,6 +15,8 @@ import {
   calculateGrams,
   countAllocatedTrays,
   drawFromSupplies,
+  sumAllocations,
+  sumAmounts,
   type Supply,
 } from "@/domain/sowingPlan/supply";
 
@@ -31,9 +37,9 @@ export interface PlanChanges {
 
 /** Fills each supply up to its safe rate, then uses the margins. Mistimed plantings keep what is left. */
 function calculateQuotas({ requirement, addedSupplies = [] }: Reallocation): [Supply, Amount][] {
-  const { demand, mistimedSupplies } = requirement;
+  const { mistimedSupplies } = requirement;
   const supplies = [...requirement.supplies, ...addedSupplies];
-  const { amounts, remainder } = drawFromSupplies(demand, supplies, "safeGramsPerTray");
+  const { amounts, remainder } = drawByPriority(requirement, supplies, "safeGramsPerTray");
   amounts.forEach((amount, index) => {
     const supply = supplies[index];
     if (supply === undefined) return;
@@ -51,26 +57,6 @@ function calculateQuotas({ requirement, addedSupplies = [] }: Reallocation): [Su
 
 function listStoredAllocations({ supplies, mistimedSupplies }: Requirement): Allocation[] {
   return [...supplies, ...mistimedSupplies].flatMap((supply) => supply.allocations);
-}
-
-/** The stored allocations that count toward the requirement. */
-export function listSuppliedAllocations({ supplies }: Requirement): Allocation[] {
-  return supplies.flatMap((supply) => supply.allocations);
-}
-
-export function sumAllocations(allocations: readonly Allocation[]): Amount {
-  return {
-    grams: sumBy(allocations, ({ grams, trayCount }) => (trayCount === undefined ? grams : 0)),
-    trayCount: sumBy(allocations, ({ trayCount }) => trayCount ?? 0),
-  };
-}
-
-/** Customers who already have an allocation come first, so a new order never displaces them. */
-function copyPortionsByPriority(requirement: Requirement): Portion[] {
-  const orderIds = new Set(listSuppliedAllocations(requirement).map(({ orderId }) => orderId));
-  return requirement.demand.portions
-    .map((portion) => ({ ...portion }))
-    .sort((first, second) => Number(orderIds.has(second.orderId)) - Number(orderIds.has(first.orderId)));
 }
 
 /** Moves up to `quota` out of `portions` into allocations. A whole-tray allocation has no grams. */
@@ -149,8 +135,12 @@ export function reallocate(
 
   for (const reallocation of reallocations) {
     const { deliveryDate } = reallocation.requirement;
-    const portions = copyPortionsByPriority(reallocation.requirement);
-    for (const [supply, quota] of calculateQuotas(reallocation)) {
+    const quotas = calculateQuotas(reallocation);
+    const portions = listServedPortions(
+      reallocation.requirement,
+      sumAmounts(quotas.map(([, quota]) => quota)),
+    );
+    for (const [supply, quota] of quotas) {
       const planting = plantings.get(supply.planting.id) ?? supply.planting;
       const previous = planting.allocations.filter(
         (allocation) =>

@@ -2,9 +2,11 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import { listScheduledDates } from "@/domain/orders/deliveries";
 import type { Order } from "@/domain/orders/order";
 import type { Portion } from "@/domain/orders/portions";
-import { exceedsAmount, listSuppliedAllocations, sumAllocations } from "@/domain/sowingPlan/allocations";
+import { listSuppliedAllocations } from "@/domain/sowingPlan/allocationPriority";
+import { exceedsAmount } from "@/domain/sowingPlan/allocations";
 import { calculateCoveredAmount, hasShortage, type Requirement } from "@/domain/sowingPlan/requirement";
 import type { SowingPlan } from "@/domain/sowingPlan/sowingPlan";
+import { sumAllocations } from "@/domain/sowingPlan/supply";
 
 const UPCOMING_DELIVERY_COUNT = 6;
 

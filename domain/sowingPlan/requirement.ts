@@ -1,6 +1,7 @@
 import { addDays, type LocalDate } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import { FLOAT_TOLERANCE, roundUp } from "@/domain/numbers/roundUp";
+import { drawByPriority } from "@/domain/sowingPlan/allocationPriority";
 import { type Crop, getEarliestPlantDate } from "@/domain/sowingPlan/crop";
 import type { Demand } from "@/domain/sowingPlan/demand";
 import { type Amount, type DeliverySupply, drawFromSupplies } from "@/domain/sowingPlan/supply";
@@ -63,7 +64,7 @@ export function createRequirement(input: RequirementInput, today: LocalDate): Re
     exactTrayCount,
     requiredTrayCount: roundUp(exactTrayCount),
     missingTrayCount: roundUp(calculateExactTrayCount(remainder, crop, marginFactor)),
-    shortage: drawFromSupplies(demand, supplies, "gramsPerTray").remainder,
+    shortage: drawByPriority(input, supplies, "gramsPerTray").remainder,
   };
 }
 

@@ -83,3 +83,17 @@ export function drawFromSupplies(
   });
   return { amounts, remainder };
 }
+
+export function sumAllocations(allocations: readonly Allocation[]): Amount {
+  return {
+    grams: sumBy(allocations, ({ grams, trayCount }) => (trayCount === undefined ? grams : 0)),
+    trayCount: sumBy(allocations, ({ trayCount }) => trayCount ?? 0),
+  };
+}
+
+export function sumAmounts(amounts: readonly Amount[]): Amount {
+  return {
+    grams: sumBy(amounts, ({ grams }) => grams),
+    trayCount: sumBy(amounts, ({ trayCount }) => trayCount),
+  };
+}

@@ -1,11 +1,10 @@
-import { sumBy } from "@/domain/numbers/arithmetic";
 import { listDeliveryDates } from "@/domain/orders/deliveries";
 import type { Order, OrderLine } from "@/domain/orders/order";
+import { calculateOrderShortages } from "@/domain/sowingPlan/allocationPriority";
 import { exceedsAmount } from "@/domain/sowingPlan/allocations";
-import { calculateOrderShortages } from "@/domain/sowingPlan/orderShortages";
-import { hasShortage } from "@/domain/sowingPlan/requirement";
+import { calculateCoveredAmount, hasShortage } from "@/domain/sowingPlan/requirement";
 import type { PlanInput, SowingPlan } from "@/domain/sowingPlan/sowingPlan";
-import type { Amount } from "@/domain/sowingPlan/supply";
+import { type Amount, sumAmounts } from "@/domain/sowingPlan/supply";
 import { buildPackingLists, type PackingList } from "@/domain/workSheet/packingLists";
 
 export type PackingContext = Pick<PlanInput, "today" | "ordersById" | "blendsById" | "getCrop"> &
@@ -70,13 +69,12 @@ function listShortages(
   return requirements
     .filter(hasShortage)
     .map((requirement) => {
-      const shortagesByOrderId = calculateOrderShortages(requirement);
+      const shortagesByOrderId = calculateOrderShortages(requirement, calculateCoveredAmount(requirement));
       const amounts = orders.flatMap(({ id }) => shortagesByOrderId.get(id) ?? []);
       return {
         varietyName: requirement.crop.variety.name,
         canSowInTime: requirement.canSowInTime,
-        grams: sumBy(amounts, ({ grams }) => grams),
-        trayCount: sumBy(amounts, ({ trayCount }) => trayCount),
+        ...sumAmounts(amounts),
       };
     })
     .filter((shortage) => exceedsAmount(shortage, { grams: 0, trayCount: 0 }));

@@ -1,4 +1,5 @@
 import { addHarvest } from "@/domain/plantings/harvests";
+import { saveOrder } from "@/store/orders/orderThunks";
 import { dataChanged } from "@/store/records/recordActions";
 import { selectOutdatedRequirements } from "@/store/sowingPlan/sowingPlanSelectors";
 import { updateAllocations } from "@/store/sowingPlan/sowingPlanThunks";
@@ -74,5 +75,44 @@ describe("a delivery whose trays are cut", () => {
     cutAllTrays(plan);
     plan.editOrder(fields);
     expect(plan.getAllocations()).toHaveLength(allocationCount);
+  });
+});
+
+describe("an allocated order", () => {
+  const buildTrayLine = (amount) => buildLine({ unit: "trays", amount });
+  const buildMarketOrder = (line) => buildOrder({ id: "order-2", customerName: "Market", lines: [line] });
+
+  test("by weight keeps its trays when a whole-tray order is added", async () => {
+    const plan = await createAcceptedPlanStore("2026-09-12");
+    plan.store.dispatch(saveOrder(buildMarketOrder(buildTrayLine(2))));
+    expect(plan.getAllocations()).toMatchObject([{ orderId: "order-1", grams: 1000 }]);
+  });
+
+  test("by weight leaves the whole shortage to the added whole-tray order", async () => {
+    const plan = await createAcceptedPlanStore("2026-09-12");
+    plan.store.dispatch(saveOrder(buildMarketOrder(buildTrayLine(2))));
+    expect(plan.getShortfalls()).toMatchObject([{ shortage: { grams: 0, trayCount: 2 } }]);
+  });
+
+  test("gives only its surplus trays to an added whole-tray order", async () => {
+    const plan = await createAcceptedPlanStore("2026-09-12");
+    plan.editOrder({ lines: [buildLine({ amount: 700 })] });
+    plan.store.dispatch(saveOrder(buildMarketOrder(buildTrayLine(2))));
+    expect(plan.getAllocations()).toMatchObject([
+      { orderId: "order-1", grams: 700 },
+      { orderId: "order-2", trayCount: 1 },
+    ]);
+    expect(selectOutdatedRequirements(plan.store.getState())).toEqual([]);
+  });
+
+  test.each([
+    ["a larger weight", buildLine({ amount: 500 }), [buildLine({ amount: 5000 })], { grams: 500 }],
+    ["a whole-tray line", buildTrayLine(2), [buildLine(), buildTrayLine(2)], { trayCount: 2 }],
+  ])("keeps its amount when another allocated order gets %s", async (_name, line, lines, expected) => {
+    const plan = await createPlanStore({ orders: [buildOrder(), buildMarketOrder(line)] });
+    plan.acceptWeek();
+    plan.setToday("2026-09-12");
+    plan.editOrder({ lines });
+    expect(plan.getAllocations().filter(({ orderId }) => orderId === "order-2")).toMatchObject([expected]);
   });
 });

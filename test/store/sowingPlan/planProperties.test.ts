@@ -6,7 +6,7 @@ import { listDeliveryDates } from "@/domain/orders/deliveries";
 import { ORDER_FREQUENCIES } from "@/domain/orders/order";
 import { listPortions } from "@/domain/orders/portions";
 import { plantingSchema } from "@/domain/plantings/planting";
-import { isInHarvestWindow } from "@/domain/sowingPlan/supply";
+import { isInHarvestWindow, sumAllocations } from "@/domain/sowingPlan/supply";
 import { saveOrder } from "@/store/orders/orderThunks";
 import { selectOutdatedRequirements } from "@/store/sowingPlan/sowingPlanSelectors";
 import { createPlanStore } from "@/test/store/sowingPlan/createPlanStore";
@@ -19,6 +19,8 @@ const CROPS = {
   kale: { days: 10, grams: 227 },
   pea: { days: 8, grams: 333.3 },
 };
+
+const PREFERENCES = Object.entries(CROPS).map(([id, { grams }]) => buildYieldPreference(id, grams));
 
 const lineArbitrary = fc
   .tuple(
@@ -59,7 +61,7 @@ function assertForAcceptedPlans(checkPlan) {
         today: TODAY,
         orders: initialOrders,
         blends: [buildBlend()],
-        varietyPreferences: Object.entries(CROPS).map(([id, { grams }]) => buildYieldPreference(id, grams)),
+        varietyPreferences: PREFERENCES,
         settings: { safetyMarginPercent },
       });
       WEEK_INDEXES.forEach((weekIndex) => plan.acceptWeek(weekIndex));
@@ -116,3 +118,30 @@ test("edits and planning leave no allocation outdated", () =>
   assertForAcceptedPlans(({ store }) => {
     expect(selectOutdatedRequirements(store.getState())).toEqual([]);
   }));
+
+test("an added order changes no other order's allocated amount", () =>
+  fc.assert(
+    fc.asyncProperty(ordersArbitrary, ordersArbitrary, async (orders, [addedOrder]) => {
+      const plan = await createPlanStore({
+        today: TODAY,
+        orders,
+        blends: [buildBlend()],
+        varietyPreferences: PREFERENCES,
+      });
+      const sumAllocated = ({ id }) =>
+        sumAllocations(plan.getAllocations().filter(({ orderId }) => orderId === id));
+      WEEK_INDEXES.forEach((weekIndex) => plan.acceptWeek(weekIndex));
+      const expectedAmounts = orders
+        .map(sumAllocated)
+        .map(({ grams, trayCount }) => ({
+          grams: expect.closeTo(grams),
+          trayCount: expect.closeTo(trayCount),
+        }));
+
+      plan.store.dispatch(saveOrder({ ...addedOrder, id: "added" }));
+
+      expect(orders.map(sumAllocated)).toEqual(expectedAmounts);
+      expect(selectOutdatedRequirements(plan.store.getState())).toEqual([]);
+    }),
+    { numRuns: 40 },
+  ));
