@@ -1,3 +1,4 @@
+import { FALLBACK_YIELD_GRAMS, HARVEST_DELAY_DAYS, pickRackLabel } from "@/dev/scenarios/farmPlantings";
 import type { Random } from "@/dev/scenarios/random";
 import { createSamplePlanting, getBundledVariety } from "@/dev/scenarios/samplePlanting";
 import {
@@ -24,7 +25,7 @@ const [MONDAY, WEDNESDAY, FRIDAY, SATURDAY] = [1, 3, 5, 6];
 const HISTORY_DAY_COUNT = 3 * DAYS_PER_WEEK;
 /** Sowings up to this many days ahead are already plantings. The rest are left for the sowing plan. */
 const CREATED_DAY_COUNT = 2;
-const FALLBACK_YIELD = { gramsPer1020: 280, plantingCount: 3 };
+const FALLBACK_YIELD = { gramsPer1020: FALLBACK_YIELD_GRAMS, plantingCount: 3 };
 
 const BLEND_PARTS: Record<string, [name: string, percents: Record<string, number>]> = {
   "blend-house": ["House mix", { broccoli: 40, kale: 30, "cabbage-red": 30 }],
@@ -102,8 +103,11 @@ function createOrderPlantings(
   today: LocalDate,
   random: Random,
 ): Planting[] {
-  const { crop, plantDate, deliveryDate, requiredTrayCount: trayCount } = requirement;
-  const trayLabel = `Rack ${random.pickItem(["A", "B", "C", "D"])}${random.nextInteger(1, 6)}`;
+  const { crop, deliveryDate, requiredTrayCount: trayCount } = requirement;
+  // A past delivery is cut on its date, so a harvest delay means an earlier sowing.
+  const delayDays = deliveryDate < today ? (HARVEST_DELAY_DAYS[crop.variety.id] ?? 0) : 0;
+  const plantDate = addDays(requirement.plantDate, -delayDays);
+  const trayLabel = pickRackLabel(random);
   const fields = { id: random.nextId(), varietyId: crop.variety.id, plantDate, trayCount, trayLabel };
   const addedSupplies = [createSupply(createSamplePlanting(fields, today), crop, requirement.marginFactor)];
   const { plantings } = reallocate([{ requirement, addedSupplies }], input);

@@ -7,7 +7,7 @@ import { getSchedule } from "@/domain/plantings/schedule";
 
 export const PLANTINGS_PER_WEEK = 30;
 
-export const FARM_VARIETY_IDS = [
+const FARM_VARIETY_IDS = [
   "pea",
   "sunflower",
   "radish",
@@ -21,12 +21,18 @@ export const FARM_VARIETY_IDS = [
 const PLANNED_DAY_COUNT = 14;
 const LOSS_PROBABILITY = 0.05;
 const UNWEIGHED_PROBABILITY = 0.1;
-const FALLBACK_YIELD_GRAMS = 280;
+export const FALLBACK_YIELD_GRAMS = 280;
+
+/** Sunflower is harvested this many days late, so that the learned timings have a suggestion. */
+export const HARVEST_DELAY_DAYS: Partial<Record<string, number>> = { sunflower: 2 };
+
+export function pickRackLabel(random: Random): string {
+  return `Rack ${random.pickItem(["A", "B", "C", "D"])}${random.nextInteger(1, 6)}`;
+}
 
 /** Harvests or discards `planting` on a random day, unless that day is still to come. */
 function finishPlanting(planting: Planting, today: LocalDate, random: Random): Planting {
-  // Sunflower runs late, so that the learned timings have something to suggest.
-  const delayDays = planting.varietyId === "sunflower" ? 2 : random.pickItem([0, 0, 0, 1]);
+  const delayDays = HARVEST_DELAY_DAYS[planting.varietyId] ?? random.pickItem([0, 0, 0, 1]);
   const date = addDays(getSchedule(planting).dates.harvestStart, delayDays);
   if (date >= today) return planting;
 
@@ -50,7 +56,7 @@ export function createFarmPlantings(plantingCount: number, today: LocalDate, ran
         varietyId: random.pickItem(FARM_VARIETY_IDS),
         plantDate: addDays(today, PLANNED_DAY_COUNT - daysBeforeEnd),
         trayCount: random.nextInteger(2, 8),
-        trayLabel: `Rack ${random.pickItem(["A", "B", "C", "D"])}${String(random.nextInteger(1, 6))}`,
+        trayLabel: pickRackLabel(random),
         notes: random.nextFraction() < 0.1 ? "Coco coir, fan on low." : "",
       },
       today,
