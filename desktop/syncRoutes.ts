@@ -81,7 +81,7 @@ async function handleSync(context: AppContext): Promise<Response> {
 
   const now = getNow();
   const { accepted, reply } = mergeSyncRequest(store.records, result.request, now);
-  const { since } = result.request;
+  const { since, appliedSince = since } = result.request;
   const { maxServerTime = 0 } = sender;
   // The phone has a `serverTime` that these files never sent, so they were restored from an older copy.
   const needsFullSync = typeof since === "string" && Date.parse(since) > maxServerTime;
@@ -93,7 +93,7 @@ async function handleSync(context: AppContext): Promise<Response> {
     maxServerTime: needsFullSync ? maxServerTime : Math.max(maxServerTime, Date.parse(reply.serverTime)),
   };
   const phones = store.getConfiguration().phones.map((phone) => (phone === sender ? updatedPhone : phone));
-  store.commit({ ...prepareWrite(store, accepted, { since }), phones });
+  store.commit({ ...prepareWrite(store, accepted, { appliedSince }), phones });
   return context.json(needsFullSync ? { ...reply, needsFullSync } : reply);
 }
 

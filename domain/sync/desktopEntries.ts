@@ -4,7 +4,7 @@ import { getChangeKey, type LocalChange, type ReplacedVersion } from "@/domain/s
 import type { SyncRequest, WireChange } from "@/domain/sync/wireFormat";
 
 /** A phone's request, or "desktop" for the desktop's own edit. */
-export type WriteSource = Pick<SyncRequest, "since"> | "desktop";
+export type WriteSource = Pick<SyncRequest, "appliedSince"> | "desktop";
 
 interface DesktopWrite {
   /** The records before the write. */
@@ -71,7 +71,7 @@ export function trackDesktopEntries(write: DesktopWrite): TrackedWrite {
     );
     if (source !== "desktop") {
       replacedVersions.push(
-        ...findLostEntries(local, incoming, listUnreceivedEntryIds(stored, source.since)),
+        ...findLostEntries(local, incoming, listUnreceivedEntryIds(stored, source.appliedSince)),
       );
     }
   }

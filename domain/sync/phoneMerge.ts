@@ -43,6 +43,8 @@ export interface PhoneMerge {
   appliedChanges: LocalChange[];
   replacedVersions: ReplacedVersion[];
   receivedEntryIds: string[];
+  /** Whether a received record was not applied because the local one is newer. */
+  hasSkippedRecord: boolean;
   /** The marks to add or update. */
   unsentChanges: UnsentChange[];
   /** The ids of the marks to remove. */
@@ -92,14 +94,18 @@ function mergeRecords(
   data: PhoneData,
   { received }: Exchange,
   lookup: VarietyLookup,
-): Pick<PhoneMerge, "appliedChanges" | "replacedVersions" | "receivedEntryIds"> {
+): Pick<PhoneMerge, "appliedChanges" | "replacedVersions" | "receivedEntryIds" | "hasSkippedRecord"> {
   const knownEntryIds = new Set(data.sync.receivedEntryIds);
   const appliedChanges: LocalChange[] = [];
   const replacedVersions: ReplacedVersion[] = [];
   const newEntries: Entry[] = [];
+  let hasSkippedRecord = false;
   for (const [key, wireChange] of received) {
     const local = findLocalChange(data, key);
-    if (local && isNewerRecord(local.record, wireChange.record)) continue;
+    if (local && isNewerRecord(local.record, wireChange.record)) {
+      hasSkippedRecord = true;
+      continue;
+    }
     const incoming = convertChange(wireChange, data, lookup);
     if (local && isSameValue(local.record, incoming.record)) continue;
 
@@ -113,7 +119,7 @@ function mergeRecords(
     .sort((first, second) => compareDates(first.date, second.date))
     .map((entry) => entry.id);
   const receivedEntryIds = [...knownEntryIds, ...newEntryIds].slice(-MAX_RECEIVED_ENTRY_COUNT);
-  return { appliedChanges, replacedVersions, receivedEntryIds };
+  return { appliedChanges, replacedVersions, receivedEntryIds, hasSkippedRecord };
 }
 
 /** A record stays or becomes marked when the desktop has neither its current version nor a later one. */

@@ -55,7 +55,12 @@ export const pairRequestSchema = z.object({ code: z.string() });
 /** The token goes into a header, so it is limited to visible ASCII. */
 export const pairReplySchema = z.object({ token: z.string().regex(/^[!-~]{1,2000}$/) });
 
-const syncRequestSchema = z.object({ since: dateTimeSchema.nullish(), changes: z.array(wireChangeSchema) });
+const syncRequestSchema = z.object({
+  since: dateTimeSchema.nullish(),
+  /** The `since` of the sync's first request. Absent when it equals `since`. */
+  appliedSince: dateTimeSchema.nullish(),
+  changes: z.array(wireChangeSchema),
+});
 
 export const syncReplySchema = z.object({
   changes: z.array(wireChangeSchema),

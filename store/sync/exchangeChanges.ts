@@ -42,6 +42,7 @@ export async function exchangeChanges(options: ExchangeOptions): Promise<Exchang
   async function sendBatch(since: string | null, batch: readonly LocalChange[]): Promise<SyncReply> {
     const reply = await sendRequest({
       since,
+      ...(since !== options.since && { appliedSince: options.since }),
       changes: batch.map((change) => convertChangeToWire(change, today)),
     });
     if (reply.needsFullSync) throw new FullSyncRequiredError(`needsFullSync is true for since ${since}`);

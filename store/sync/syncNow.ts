@@ -32,13 +32,21 @@ function countByKind(changes: readonly LocalChange[]): Record<SyncKind, number> 
 function applyExchange(exchange: Exchange): AppThunk<SyncSummary> {
   return (dispatch, getState, { clock }) => {
     const state = getState();
-    const { appliedChanges, replacedVersions, receivedEntryIds, unsentChanges, settledKeys } = mergeExchange(
-      state,
-      exchange,
-      { varietiesById: selectVarietiesById(state), placeholderName: i18n.t("sync:unknownVariety") },
-    );
+    const {
+      appliedChanges,
+      replacedVersions,
+      receivedEntryIds,
+      unsentChanges,
+      settledKeys,
+      hasSkippedRecord,
+    } = mergeExchange(state, exchange, {
+      varietiesById: selectVarietiesById(state),
+      placeholderName: i18n.t("sync:unknownVariety"),
+    });
     // A restore during the requests has asked for a full sync.
     const wasSinceReset = state.sync.since === null && !exchange.isFullSync;
+    // The desktop treats everything up to `since` as applied, so `since` must not pass a skipped record.
+    const since = wasSinceReset || hasSkippedRecord ? state.sync.since : exchange.serverTime;
     dispatch(
       dataChanged({
         put: {
@@ -53,7 +61,7 @@ function applyExchange(exchange: Exchange): AppThunk<SyncSummary> {
         },
         removeIds: { unsentChanges: settledKeys },
         sync: {
-          since: wasSinceReset ? null : exchange.serverTime,
+          since,
           lastSyncAt: clock.getNow().toISOString(),
           receivedEntryIds,
         },
