@@ -3,9 +3,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { getErrorMessage, StartupError } from "@/desktop/startupError";
-import { DEFAULT_DESKTOP_PORT } from "@/domain/sync/desktopAddress";
-
-const MAX_PORT = 65_535;
+import { DEFAULT_DESKTOP_PORT, MAX_PORT } from "@/domain/sync/desktopAddress";
 
 const OPTIONS = {
   port: { type: "string", default: String(DEFAULT_DESKTOP_PORT) },

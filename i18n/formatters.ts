@@ -1,4 +1,5 @@
-import { getDayNumber, type LocalDate, MS_PER_DAY, toLocalDate } from "@/domain/dates/localDate";
+import { memoize } from "@/domain/collections/memoize";
+import { getDayNumber, type LocalDate, MS_PER_DAY, toLocalDate, toLocalTime } from "@/domain/dates/localDate";
 import {
   GRAMS_PER_KILOGRAM,
   GRAMS_PER_OUNCE,
@@ -48,16 +49,7 @@ function getEnglishLocale(languageTag: string): string {
   return region === undefined ? "en" : `en-${region}`;
 }
 
-/** Intl calls cross into the platform on Hermes, so each distinct input is formatted once. */
-function memoize<Input, Output>(compute: (input: Input) => Output): (input: Input) => Output {
-  const outputs = new Map<Input, Output>();
-  return (input) => {
-    const output = outputs.get(input) ?? compute(input);
-    outputs.set(input, output);
-    return output;
-  };
-}
-
+/** Intl calls cross into the platform on Hermes, so each distinct date and time is formatted once. */
 export function createFormatters(options: FormatOptions): Formatters {
   const { weightUnit, firstWeekday, currencyCode, uses24HourClock } = options;
   const locale = getEnglishLocale(options.languageTag);
@@ -67,7 +59,7 @@ export function createFormatters(options: FormatOptions): Formatters {
     getTimestamp: (text: string) => number,
   ): (text: string) => string {
     let formatter: Intl.DateTimeFormat | undefined;
-    return memoize((text) => {
+    return memoize((text: string) => {
       formatter ??= new Intl.DateTimeFormat(locale, { ...format, timeZone: "UTC" });
       return formatter.format(getTimestamp(text));
     });
@@ -119,10 +111,8 @@ export function createFormatters(options: FormatOptions): Formatters {
 
   function formatDateTime(instant: string): string {
     const localInstant = new Date(instant);
-    const time = [localInstant.getHours(), localInstant.getMinutes()]
-      .map((part) => String(part).padStart(2, "0"))
-      .join(":");
-    return `${formatDate(toLocalDate(localInstant))}, ${formatTime(time)}`;
+
+    return `${formatDate(toLocalDate(localInstant))}, ${formatTime(toLocalTime(localInstant))}`;
   }
 
   return {

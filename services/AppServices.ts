@@ -77,7 +77,7 @@ export interface Mailer {
 }
 
 /** In points. */
-export interface PageSize {
+interface PageSize {
   width: number;
   height: number;
 }

@@ -128,11 +128,14 @@ export function handleForm<Name extends string>(context: AppContext, form: FormP
 
   const { formFields } = context.var;
   const { values, conflicts } = readSubmission(formFields, form);
-  const isDeletionUnseen = form.isRecordDeleted === true && formFields.get("restoresRecord") !== "true";
-  if (isDeletionUnseen || conflicts.size > 0) {
+  const needsRestoreConfirmation =
+    form.isRecordDeleted === true && formFields.get("restoresRecord") !== "true";
+  if (needsRestoreConfirmation || conflicts.size > 0) {
     return renderForm(context, form, values, {
       status: 409,
-      message: i18n.t(isDeletionUnseen ? "desktop:form.deletedSummary" : "desktop:form.conflictSummary"),
+      message: i18n.t(
+        needsRestoreConfirmation ? "desktop:form.deletedSummary" : "desktop:form.conflictSummary",
+      ),
       errors: conflicts,
     });
   }

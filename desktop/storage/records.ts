@@ -1,5 +1,6 @@
 import type { Companion } from "@/desktop/companion";
 import type { DataStore } from "@/desktop/storage/dataStore";
+import { memoize } from "@/domain/collections/memoize";
 import { toLocalDate } from "@/domain/dates/localDate";
 import type { Planting } from "@/domain/plantings/planting";
 import { getNextUpdatedAt } from "@/domain/records/record";
@@ -21,16 +22,10 @@ export const VARIETIES_BY_ID = new Map(BUNDLED_VARIETIES.map((variety) => [varie
 const VARIETY_LOOKUP = { varietiesById: VARIETIES_BY_ID, placeholderName: i18n.t("sync:unknownVariety") };
 
 /** Keeps each planting's identity, by which the domain memoizes schedules and jobs. */
-const plantingsByWireRecord = new WeakMap<WirePlanting, Planting>();
-
-function convertPlanting(record: WirePlanting): Planting {
-  let planting = plantingsByWireRecord.get(record);
-  if (planting === undefined) {
-    planting = convertPlantingFromWire(record, undefined, VARIETY_LOOKUP);
-    plantingsByWireRecord.set(record, planting);
-  }
-  return planting;
-}
+const convertPlanting = memoize(
+  (record: WirePlanting) => convertPlantingFromWire(record, undefined, VARIETY_LOOKUP),
+  new WeakMap<WirePlanting, Planting>(),
+);
 
 function convertChange({ kind, record }: WireChange): LocalChange {
   return kind === "planting"

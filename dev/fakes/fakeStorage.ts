@@ -28,7 +28,7 @@ export function createFakeStorage(): FakeStorage {
     remainingKeyCount -= 1;
   }
 
-  function read<Result>(getResult: () => Result): Promise<Result> {
+  function performRead<Result>(getResult: () => Result): Promise<Result> {
     return storage.failReads
       ? Promise.reject(new Error("Read failed: failReads is true"))
       : Promise.resolve(getResult());
@@ -42,8 +42,9 @@ export function createFakeStorage(): FakeStorage {
     interruptAfter: (keyCount) => {
       remainingKeyCount = keyCount;
     },
-    getAllKeys: () => read(() => [...storage.entries.keys()]),
-    multiGet: (keys) => read(() => keys.map((key) => [key, storage.entries.get(key) ?? null] as const)),
+    getAllKeys: () => performRead(() => [...storage.entries.keys()]),
+    multiGet: (keys) =>
+      performRead(() => keys.map((key) => [key, storage.entries.get(key) ?? null] as const)),
     multiSet: (entries) =>
       new Promise((resolve) => {
         if (entries.length === 0) throw new TypeError("entries must not be empty");

@@ -1,6 +1,7 @@
 import { FALLBACK_YIELD_GRAMS, HARVEST_DELAY_DAYS, pickRackLabel } from "@/dev/scenarios/farmPlantings";
 import type { Random } from "@/dev/scenarios/random";
 import { createSamplePlanting, getBundledVariety } from "@/dev/scenarios/samplePlanting";
+import { memoize } from "@/domain/collections/memoize";
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -16,7 +17,7 @@ import { getStage } from "@/domain/plantings/status";
 import { calculateMeasuredYield } from "@/domain/plantings/yieldStatistics";
 import type { UserRecordLists } from "@/domain/records/collections";
 import { reallocate } from "@/domain/sowingPlan/allocations";
-import { createCrop, type Crop } from "@/domain/sowingPlan/crop";
+import { createCrop } from "@/domain/sowingPlan/crop";
 import type { Requirement } from "@/domain/sowingPlan/requirement";
 import { createSowingPlan, type PlanInput } from "@/domain/sowingPlan/sowingPlan";
 import { createSupply } from "@/domain/sowingPlan/supply";
@@ -84,16 +85,12 @@ function createOrders(startDate: LocalDate, updatedAt: string): Order[] {
 }
 
 function createCropGetter(history: readonly Planting[]): PlanInput["getCrop"] {
-  const crops = new Map<string, Crop>();
-  return (varietyId) => {
+  return memoize((varietyId: string) => {
     if (varietyId in BLEND_PARTS) return undefined;
-    if (!crops.has(varietyId)) {
-      const measured = calculateMeasuredYield(history.filter((planting) => planting.varietyId === varietyId));
-      const measuredYield = { ...FALLBACK_YIELD, gramsPer1020: (measured ?? FALLBACK_YIELD).gramsPer1020 };
-      crops.set(varietyId, createCrop(getBundledVariety(varietyId), undefined, measuredYield, 1));
-    }
-    return crops.get(varietyId);
-  };
+    const measured = calculateMeasuredYield(history.filter((planting) => planting.varietyId === varietyId));
+    const measuredYield = { ...FALLBACK_YIELD, gramsPer1020: (measured ?? FALLBACK_YIELD).gramsPer1020 };
+    return createCrop(getBundledVariety(varietyId), undefined, measuredYield, 1);
+  });
 }
 
 /** Returns the allocated planting for `requirement`, harvested if its delivery is past. */

@@ -1,20 +1,20 @@
 import type { Random } from "@/dev/scenarios/random";
+import { groupByVariety } from "@/domain/collections/groupBy";
 import { addDays, compareDates, type LocalDate, toLocalInstant } from "@/domain/dates/localDate";
 import { roundToDecimals, sumBy } from "@/domain/numbers/arithmetic";
 import { getTotalSeedGrams, type Planting, type SeedLot } from "@/domain/plantings/planting";
 import type { UserRecordLists } from "@/domain/records/collections";
-import { groupByVariety } from "@/domain/seeds/groupByVariety";
 import { toSeedLot } from "@/domain/seeds/lotBalances";
 import type { SeedSource } from "@/domain/seeds/seedSource";
 import { createSeedSource } from "@/domain/seeds/seedSourceForm";
 import { isSeedTaken } from "@/domain/seeds/seedUse";
 
 const SUPPLIER_NAMES = ["Valley Seed Co-op", "Prairie Organics", "Harbor Farm Supply"];
-const LOW_VARIETY_IDS = ["sunflower", "broccoli"];
+const LOW_STOCK_VARIETY_IDS = ["sunflower", "broccoli"];
 const PLANTINGS_PER_LOT = 50;
 const BAG_STEP_GRAMS = 100;
 /** Leaves enough for the sowings that orders add to the planned ones. */
-const AMPLE_TRAY_COUNT = 400;
+const RESERVE_TRAY_COUNT = 400;
 
 interface SampleContext {
   today: LocalDate;
@@ -31,8 +31,9 @@ function splitIntoLots(plantings: readonly Planting[]): Planting[][] {
   return groups;
 }
 
-function getSpareGrams(varietyId: string, plantings: readonly Planting[], today: LocalDate): number {
-  if (!LOW_VARIETY_IDS.includes(varietyId)) return AMPLE_TRAY_COUNT * (plantings[0]?.seedGramsPerTray ?? 0);
+function getReserveGrams(varietyId: string, plantings: readonly Planting[], today: LocalDate): number {
+  if (!LOW_STOCK_VARIETY_IDS.includes(varietyId))
+    return RESERVE_TRAY_COUNT * (plantings[0]?.seedGramsPerTray ?? 0);
   return sumBy(plantings, (planting) => (isSeedTaken(planting, today) ? 0 : getTotalSeedGrams(planting))) / 2;
 }
 
@@ -56,7 +57,7 @@ function createSampleSource(
     const isCurrent = index === groups.length - 1;
     const sown = group.filter((planting) => isSeedTaken(planting, today));
     const neededGrams =
-      sumBy(sown, getTotalSeedGrams) + (isCurrent ? getSpareGrams(varietyId, group, today) : 0);
+      sumBy(sown, getTotalSeedGrams) + (isCurrent ? getReserveGrams(varietyId, group, today) : 0);
     const grams = Math.max(Math.ceil(neededGrams / BAG_STEP_GRAMS), 1) * BAG_STEP_GRAMS;
     const purchase = {
       id: `${varietyId}-lot-${groups.length - index}`,

@@ -1,4 +1,4 @@
-import { MAX_QUIET_JOB_COUNT } from "@/domain/calendar/calendarGrid";
+import { MAX_UNGROUPED_JOB_COUNT } from "@/domain/calendar/calendarGrid";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { ScheduleEvent } from "@/domain/plantings/schedule";
 import { groupJobs, type JobGroup } from "@/domain/workSheet/jobGroups";
@@ -49,7 +49,7 @@ function listJobItems(sectionKey: string, jobs: readonly Job[], options: AgendaO
     job,
     isNested,
   });
-  if (options.layout === "calendar" && jobs.length <= MAX_QUIET_JOB_COUNT) {
+  if (options.layout === "calendar" && jobs.length <= MAX_UNGROUPED_JOB_COUNT) {
     return jobs.map((job) => createJobItem(job, false));
   }
   return groupJobs(jobs).flatMap((group): AgendaItem[] => {

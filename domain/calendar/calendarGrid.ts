@@ -3,15 +3,15 @@ import type { LocalDate } from "@/domain/dates/localDate";
 import { compareJobs, isJobOverdue, type Job, type JobAction } from "@/domain/workSheet/jobs";
 import type { WorkIndex } from "@/domain/workSheet/workIndex";
 
-/** A day with more jobs is busy: its jobs are grouped, and its accessible label only counts them. */
-export const MAX_QUIET_JOB_COUNT = 5;
+/** With more jobs than this, a day's jobs are grouped, and its accessible label only counts them. */
+export const MAX_UNGROUPED_JOB_COUNT = 5;
 
 export interface GridDay {
   date: LocalDate;
   jobCount: number;
   /** The distinct actions of the day's jobs. */
   actions: JobAction[];
-  /** Empty on a busy day. */
+  /** Empty above MAX_UNGROUPED_JOB_COUNT jobs. */
   namedJobs: Pick<Job, "action" | "varietyName">[];
   hasOverdueJob: boolean;
   hasPackingList: boolean;
@@ -19,7 +19,7 @@ export interface GridDay {
 
 function buildGridDay(index: WorkIndex, date: LocalDate, today: LocalDate): GridDay {
   const { jobs, packingEntries } = index.getEntries(date);
-  const namedJobs = jobs.length > MAX_QUIET_JOB_COUNT ? [] : [...jobs].sort(compareJobs);
+  const namedJobs = jobs.length > MAX_UNGROUPED_JOB_COUNT ? [] : [...jobs].sort(compareJobs);
   return {
     date,
     jobCount: jobs.length,

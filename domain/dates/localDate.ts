@@ -1,11 +1,15 @@
 import { z } from "zod";
 
+import { memoize } from "@/domain/collections/memoize";
+import { compareText } from "@/domain/text/compareText";
+
 /** A calendar day as YYYY-MM-DD. String comparison orders these chronologically. */
 export type LocalDate = string;
 
 export const DAYS_PER_WEEK = 7;
 
-export const MS_PER_DAY = 86_400_000;
+export const MS_PER_HOUR = 3_600_000;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 /** Years are bounded so that schedule arithmetic always stays within four digits. */
 export const localDateSchema = z.iso
@@ -32,29 +36,18 @@ export function createLocalDate({ year, month, day }: DateParts): LocalDate {
   return `${String(year)}-${String(month).padStart(2, "0")}-${String(day).padStart(2, "0")}`;
 }
 
-// Schedules convert the same few thousand days repeatedly, so both directions are memoized.
-const dayNumbersByDate = new Map<LocalDate, number>();
-const datesByDayNumber = new Map<number, LocalDate>();
+/**
+ * Returns the days since 1970-01-01. UTC serves only as a calendar without daylight saving. Schedules
+ * convert the same few thousand days repeatedly, so both directions are memoized.
+ */
+export const getDayNumber = memoize((date: LocalDate): number => {
+  const { year, month, day } = getDateParts(date);
+  return Date.UTC(year, month - 1, day) / MS_PER_DAY;
+});
 
-/** Returns the days since 1970-01-01. UTC serves only as a calendar without daylight saving. */
-export function getDayNumber(date: LocalDate): number {
-  let dayNumber = dayNumbersByDate.get(date);
-  if (dayNumber === undefined) {
-    const { year, month, day } = getDateParts(date);
-    dayNumber = Date.UTC(year, month - 1, day) / MS_PER_DAY;
-    dayNumbersByDate.set(date, dayNumber);
-  }
-  return dayNumber;
-}
-
-export function getDateOfDayNumber(dayNumber: number): LocalDate {
-  let date = datesByDayNumber.get(dayNumber);
-  if (date === undefined) {
-    date = new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10);
-    datesByDayNumber.set(dayNumber, date);
-  }
-  return date;
-}
+const getDateOfDayNumber = memoize((dayNumber: number): LocalDate =>
+  new Date(dayNumber * MS_PER_DAY).toISOString().slice(0, 10),
+);
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return getDateOfDayNumber(getDayNumber(date) + dayCount);
@@ -99,10 +92,7 @@ export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
   return first < second ? first : second;
 }
 
-export function compareDates(first: LocalDate, second: LocalDate): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
-}
+export const compareDates: (first: LocalDate, second: LocalDate) => number = compareText;
 
 /** Returns the calendar day of `instant` in the device's time zone. */
 export function toLocalDate(instant: Date): LocalDate {
@@ -111,6 +101,11 @@ export function toLocalDate(instant: Date): LocalDate {
     month: instant.getMonth() + 1,
     day: instant.getDate(),
   });
+}
+
+/** Returns the "HH:MM" of `instant` in the device's time zone. */
+export function toLocalTime(instant: Date): string {
+  return [instant.getHours(), instant.getMinutes()].map((part) => String(part).padStart(2, "0")).join(":");
 }
 
 /** Returns the instant at which the device's clock shows `time` ("HH:MM") on `date`. */

@@ -1,3 +1,4 @@
+import { groupByVariety } from "@/domain/collections/groupBy";
 import { calculateHarvestTiming, type HarvestTiming } from "@/domain/insights/harvestTiming";
 import { calculateHarvestTotals, type HarvestTotals } from "@/domain/insights/harvestTotals";
 import { calculateLossStatistics, type LossStatistics } from "@/domain/insights/lossStatistics";
@@ -5,7 +6,6 @@ import type { WeekRange } from "@/domain/insights/period";
 import { calculateSeedCostsByVarietyId, type SeedCost } from "@/domain/insights/seedCost";
 import type { Planting } from "@/domain/plantings/planting";
 import { calculateMeasuredYield } from "@/domain/plantings/yieldStatistics";
-import { groupByVariety } from "@/domain/seeds/groupByVariety";
 import type { SeedPrices } from "@/domain/seeds/seedPrices";
 import type { Variety } from "@/domain/varieties/variety";
 

@@ -1,4 +1,4 @@
-import { toLocalDate } from "@/domain/dates/localDate";
+import { MS_PER_HOUR, toLocalDate } from "@/domain/dates/localDate";
 import {
   planDigests,
   planHarvestNotices,
@@ -9,6 +9,7 @@ import type { PlannedNotification } from "@/domain/notifications/plannedNotifica
 import { planTips, type TipsByVarietyId } from "@/domain/notifications/tipNotifications";
 import type { Planting } from "@/domain/plantings/planting";
 import type { Settings } from "@/domain/settings/settings";
+import { compareText } from "@/domain/text/compareText";
 
 /** iOS keeps at most 64 pending notifications. */
 const MAX_NOTIFICATION_COUNT = 60;
@@ -16,7 +17,7 @@ const MAX_NOTIFICATION_COUNT = 60;
 const MAX_PENDING_TIP_COUNT = 3;
 
 /** Android delivers an inexact alarm about an hour late, and later still while the phone dozes. */
-const MAX_DELIVERY_DELAY_MS = 6 * 3_600_000;
+const MAX_DELIVERY_DELAY_MS = 6 * MS_PER_HOUR;
 
 interface NotificationPlanInput {
   openPlantings: readonly Planting[];
@@ -49,7 +50,7 @@ function limitTips(notifications: readonly PlannedNotification[]): PlannedNotifi
   return notifications.filter((notification) => !excessTips.has(notification));
 }
 
-function keepNearest(notifications: PlannedNotification[]): PlannedNotification[] {
+function limitNotifications(notifications: PlannedNotification[]): PlannedNotification[] {
   if (notifications.length <= MAX_NOTIFICATION_COUNT) return notifications;
   return notifications
     .slice(0, MAX_NOTIFICATION_COUNT)
@@ -67,9 +68,9 @@ export function buildNotificationPlan(input: NotificationPlanInput): Notificatio
   const candidates = listCandidates(input, startTime).filter(({ fireAt }) => fireAt >= earliestDueAt);
   const upcoming = candidates
     .filter(({ fireAt }) => fireAt >= earliestUpcomingAt)
-    .sort((first, second) => Number(first.fireAt > second.fireAt) - Number(first.fireAt < second.fireAt));
+    .sort((first, second) => compareText(first.fireAt, second.fireAt));
   return {
-    upcoming: keepNearest(limitTips(upcoming)),
+    upcoming: limitNotifications(limitTips(upcoming)),
     dueIds: candidates.filter(({ fireAt }) => fireAt < earliestUpcomingAt).map(({ id }) => id),
   };
 }

@@ -1,4 +1,4 @@
-import { compareDates, toLocalDate } from "@/domain/dates/localDate";
+import { compareDates, MS_PER_HOUR, toLocalDate } from "@/domain/dates/localDate";
 import {
   createPlannedNotification,
   type PlannedNotification,
@@ -7,7 +7,7 @@ import type { Planting } from "@/domain/plantings/planting";
 import { getSchedule } from "@/domain/plantings/schedule";
 import type { Variety } from "@/domain/varieties/variety";
 
-const TIP_DELAY_MS = 3_600_000;
+const TIP_DELAY_MS = MS_PER_HOUR;
 
 export type TipsByVarietyId = ReadonlyMap<string, Pick<Variety, "tips">>;
 

@@ -1,5 +1,5 @@
 import type { Blend } from "@/domain/orders/blend";
-import type { Order } from "@/domain/orders/order";
+import type { Order, OrderLine } from "@/domain/orders/order";
 
 /** What one order takes of one variety at each delivery. */
 export interface Portion {
@@ -38,4 +38,13 @@ export function listPortions(order: Order, blendsById: ReadonlyMap<string, Blend
 
 export function usesBlend(order: Order, blendId: string): boolean {
   return order.lines.some((line) => line.productKind === "blend" && line.productId === blendId);
+}
+
+/** Returns the id of a variety, or the ids of a blend's parts. A missing blend has none. */
+export function listProductVarietyIds(
+  { productKind, productId }: Pick<OrderLine, "productKind" | "productId">,
+  blendsById: ReadonlyMap<string, Blend>,
+): string[] {
+  if (productKind === "variety") return [productId];
+  return blendsById.get(productId)?.parts.map((part) => part.varietyId) ?? [];
 }

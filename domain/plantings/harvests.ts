@@ -15,6 +15,13 @@ export function countRemainingTrays(planting: Planting): number {
   return Math.max(trayCount, 0);
 }
 
+/** Returns the trays that were not lost before `date`. */
+export function countTraysOnDate(planting: Planting, date: LocalDate): number {
+  let trayCount = planting.trayCount;
+  for (const loss of planting.losses) if (loss.date < date) trayCount -= loss.trayCount;
+  return Math.max(trayCount, 0);
+}
+
 /** A planting is finished, as harvested or as discarded, once no tray remains. */
 export function isFinished(planting: Planting): boolean {
   return countRemainingTrays(planting) === 0;

@@ -74,13 +74,13 @@ export type TimelineEntry =
 /** Returns the events, with the germination marker before the first step that is not earlier than it. */
 export function listTimelineEntries(planting: Planting, today: LocalDate): TimelineEntry[] {
   const { events, germinationDate } = getSchedule(planting);
-  const lateEvents = listOverdueEvents(planting, today).filter(
+  const overdueEvents = listOverdueEvents(planting, today).filter(
     (event) => event.type !== "plant" || !isAwaitingSowing(planting, today),
   );
   const entries = events.map((event): TimelineEntry => ({
     type: "event",
     event,
-    isLate: lateEvents.includes(event),
+    isLate: overdueEvents.includes(event),
   }));
   const markerIndex = events.findIndex(
     ({ type, date }) => type !== "presoak" && type !== "plant" && date >= germinationDate,

@@ -8,6 +8,7 @@ export const MAX_TRAY_COUNT = 999;
 export const MAX_LABEL_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 1000;
 export const MAX_SEED_GRAMS_PER_TRAY = 1000;
+export const MAX_OFFSET_DAYS = 1000;
 
 /** In schedule order. */
 export const EVENT_TYPES = ["presoak", "plant", "unstack", "lightsOn", "harvestStart", "harvestEnd"] as const;
@@ -57,7 +58,7 @@ const allocationSchema = z.object({
   trayCount: z.number().positive().optional(),
 });
 
-const offsetDaysSchema = z.int().min(-1000).max(1000).optional();
+const offsetDaysSchema = z.int().min(-MAX_OFFSET_DAYS).max(MAX_OFFSET_DAYS).optional();
 
 const plantingFieldsSchema = z.object({
   id: idSchema,

@@ -1,3 +1,4 @@
+import { memoize } from "@/domain/collections/memoize";
 import { addDays, getEarlierDate, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
 import { getFirstHarvestDate, isFinished } from "@/domain/plantings/harvests";
 import {
@@ -135,17 +136,8 @@ function buildSchedule(planting: Planting): Schedule {
   return { dates, germinationDate, events };
 }
 
-const schedulesByPlanting = new WeakMap<Planting, Schedule>();
-
 /** Memoized by the identity of `planting`, so an unchanged planting keeps its event objects. */
-export function getSchedule(planting: Planting): Schedule {
-  let schedule = schedulesByPlanting.get(planting);
-  if (schedule === undefined) {
-    schedule = buildSchedule(planting);
-    schedulesByPlanting.set(planting, schedule);
-  }
-  return schedule;
-}
+export const getSchedule = memoize(buildSchedule, new WeakMap<Planting, Schedule>());
 
 export function findPendingEvent(planting: Planting, type: EventType): ScheduleEvent | undefined {
   return getSchedule(planting).events.find((event) => event.type === type && event.isPending);

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { compareInstants } from "@/domain/dates/compareInstants";
+
 export const idSchema = z.string().min(1).max(100);
 
 export const dateTimeSchema = z.iso.datetime({ offset: true });
@@ -21,5 +23,19 @@ export function getNextUpdatedAt(previousUpdatedAt: string | undefined, now: Dat
 
 /** Compares instants, not strings: another device may write an offset or omit milliseconds. */
 export function isNewerRecord(record: VersionedRecord, other: VersionedRecord): boolean {
-  return record.updatedAt !== other.updatedAt && Date.parse(record.updatedAt) > Date.parse(other.updatedAt);
+  return compareInstants(record.updatedAt, other.updatedAt) > 0;
+}
+
+export function listLiveRecords<Item extends { deleted: boolean }>(
+  collection: ReadonlyMap<string, Item>,
+): Item[] {
+  return [...collection.values()].filter((record) => !record.deleted);
+}
+
+export function findLiveRecord<Item extends { deleted: boolean }>(
+  collection: ReadonlyMap<string, Item>,
+  id: string,
+): Item | undefined {
+  const record = collection.get(id);
+  return record?.deleted === false ? record : undefined;
 }

@@ -1,3 +1,4 @@
+import { compareInstants } from "@/domain/dates/compareInstants";
 import { compareDates } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import type { SeedLot } from "@/domain/plantings/planting";
@@ -54,13 +55,11 @@ function drawFromOldestLots(lots: readonly LotBalance[], use: SeedUse, grams: nu
 
 function isRecordedBefore(correction: Correction, use: SeedUse): boolean {
   if (correction.date !== use.date) return correction.date < use.date;
-  return Date.parse(correction.recordedAt) < Date.parse(use.createdAt);
+  return compareInstants(correction.recordedAt, use.createdAt) < 0;
 }
 
 export function compareCorrections(first: Correction, second: Correction): number {
-  return (
-    compareDates(first.date, second.date) || Date.parse(first.recordedAt) - Date.parse(second.recordedAt)
-  );
+  return compareDates(first.date, second.date) || compareInstants(first.recordedAt, second.recordedAt);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { groupBy } from "@/domain/collections/groupBy";
 import { compareDates, getEarlierDate, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import type { Planting } from "@/domain/plantings/planting";
@@ -21,17 +22,17 @@ export interface LotTrace {
 }
 
 function listCustomers(plantings: readonly Planting[]): LotCustomer[] {
-  const datesByName = new Map<string, Set<LocalDate>>();
-  for (const { customerName, deliveryDate } of plantings.flatMap(({ allocations }) => allocations)) {
-    datesByName.set(customerName, (datesByName.get(customerName) ?? new Set<LocalDate>()).add(deliveryDate));
-  }
-  return [...datesByName]
-    .map(([name, dates]) => ({
-      name,
-      deliveryCount: dates.size,
-      firstDate: [...dates].reduce(getEarlierDate),
-      lastDate: [...dates].reduce(getLaterDate),
-    }))
+  const allocations = plantings.flatMap((planting) => planting.allocations);
+  return [...groupBy(allocations, ({ customerName }) => customerName)]
+    .map(([name, customerAllocations]) => {
+      const dates = [...new Set(customerAllocations.map(({ deliveryDate }) => deliveryDate))];
+      return {
+        name,
+        deliveryCount: dates.length,
+        firstDate: dates.reduce(getEarlierDate),
+        lastDate: dates.reduce(getLaterDate),
+      };
+    })
     .sort((first, second) => first.name.localeCompare(second.name));
 }
 

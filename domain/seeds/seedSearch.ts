@@ -1,5 +1,6 @@
 import { type LotBalance, partitionLots } from "@/domain/seeds/lotBalances";
 import type { SeedSource } from "@/domain/seeds/seedSource";
+import { compareText } from "@/domain/text/compareText";
 import { createSearchMatcher, normalizeText } from "@/domain/text/search";
 import type { Variety } from "@/domain/varieties/variety";
 
@@ -27,6 +28,6 @@ export function searchSeedSources(
       return { source, text: normalizeText([varietyName, source.supplierName, ...lotNumbers].join(" ")) };
     })
     .filter(({ text }) => isMatch(text))
-    .sort((first, second) => (first.text < second.text ? -1 : 1))
+    .sort((first, second) => compareText(first.text, second.text))
     .map(({ source }) => source);
 }

@@ -1,6 +1,8 @@
 import { compareInstants } from "@/domain/dates/compareInstants";
-import { addDays, compareDates, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
+import { compareDates, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
+import { countTraysOnDate } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
+import { getFirstJobDate } from "@/domain/plantings/presoak";
 
 /** Seed that a future sowing will take. */
 export interface SeedDemand {
@@ -28,13 +30,12 @@ export function isSeedTaken(planting: Planting, today: LocalDate): boolean {
 
 export function getSeedUse(planting: Planting): SeedUse {
   const date = planting.presoakStartedAt ?? planting.completedEvents.presoak ?? planting.plantDate;
-  // Trays discarded before that date were never sown.
-  let sownTrayCount = planting.trayCount;
-  for (const loss of planting.losses) if (loss.date < date) sownTrayCount -= loss.trayCount;
+
   return {
     varietyId: planting.varietyId,
     date,
-    grams: Math.max(sownTrayCount, 0) * planting.seedGramsPerTray,
+    // Trays discarded before `date` were never sown.
+    grams: countTraysOnDate(planting, date) * planting.seedGramsPerTray,
     plantingId: planting.id,
     purchaseId: planting.seedLot?.purchaseId,
     createdAt: planting.createdAt,
@@ -43,7 +44,7 @@ export function getSeedUse(planting: Planting): SeedUse {
 
 /** Seed that needs a presoak must be at hand the day before `plantDate`. */
 export function getDemandDate(plantDate: LocalDate, presoakHours: number, today: LocalDate): LocalDate {
-  return getLaterDate(presoakHours > 0 ? addDays(plantDate, -1) : plantDate, today);
+  return getLaterDate(getFirstJobDate(plantDate, presoakHours), today);
 }
 
 export function getPlantingDemand(planting: Planting, today: LocalDate): SeedDemand {

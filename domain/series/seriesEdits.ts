@@ -2,18 +2,8 @@ import isDeepEqual from "fast-deep-equal";
 
 import { addDays, compareDates, countDaysBetween, type LocalDate } from "@/domain/dates/localDate";
 import type { PlantingEdit } from "@/domain/plantings/editPlantingForm";
-import { countRemainingTrays } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
-
-/** A past `plantDate` counts as started, because checking steps is optional. */
-function isStarted(planting: Planting, today: LocalDate): boolean {
-  return (
-    planting.plantDate < today ||
-    Object.values<LocalDate | undefined>(planting.completedEvents).some((date) => date !== undefined) ||
-    planting.presoakStartedAt !== undefined ||
-    countRemainingTrays(planting) < planting.trayCount
-  );
-}
+import { isUnsown } from "@/domain/sowingPlan/spareTrays";
 
 /** Returns the unstarted plantings that follow `anchor` in its series, ordered by `plantDate`. */
 export function listLaterSeriesPlantings(
@@ -27,7 +17,7 @@ export function listLaterSeriesPlantings(
       (planting) =>
         planting.seriesId === anchor.seriesId &&
         planting.plantDate > anchor.plantDate &&
-        !isStarted(planting, today),
+        isUnsown(planting, today),
     )
     .sort((first, second) => compareDates(first.plantDate, second.plantDate));
 }

@@ -6,7 +6,7 @@ import { getRecipe, type Recipe, type VarietyPreference } from "@/domain/varieti
 
 const MIN_OWN_HARVEST_COUNT = 3;
 
-export interface PlanningYield {
+interface PlanningYield {
   source: "own" | "entered" | "handbook";
   gramsPer1020: number;
   /** For the grower's current tray size. */

@@ -21,9 +21,9 @@ export interface UpcomingDelivery {
 function isServed(requirement: Requirement, portion: Portion): boolean {
   if (!hasShortage(requirement)) return true;
   const allocations = listSuppliedAllocations(requirement);
-  const own = sumAllocations(allocations.filter(({ orderId }) => orderId === portion.orderId));
+  const allocated = sumAllocations(allocations.filter(({ orderId }) => orderId === portion.orderId));
   return (
-    !exceedsAmount(portion, own) &&
+    !exceedsAmount(portion, allocated) &&
     !exceedsAmount(sumAllocations(allocations), calculateCoveredAmount(requirement))
   );
 }
@@ -40,13 +40,16 @@ function describeDelivery(order: Order, date: LocalDate, plan: SowingPlan): Upco
     });
   if (entries.length === 0) return { date, status: "unplanned", varietyNames: [] };
 
-  const open = entries
+  const unservedRequirements = entries
     .filter(({ requirement, portion }) => !isServed(requirement, portion))
     .map(({ requirement }) => requirement);
-  const late = open.filter((requirement) => !requirement.canSowInTime);
-  const varietyNames = (late.length > 0 ? late : open).map(({ crop }) => crop.variety.name);
-  if (late.length === 0) return { date, status: open.length > 0 ? "toSow" : "covered", varietyNames };
-  const hasPlantings = late.some(
+  const lateRequirements = unservedRequirements.filter((requirement) => !requirement.canSowInTime);
+  const varietyNames = (lateRequirements.length > 0 ? lateRequirements : unservedRequirements).map(
+    ({ crop }) => crop.variety.name,
+  );
+  if (lateRequirements.length === 0)
+    return { date, status: unservedRequirements.length > 0 ? "toSow" : "covered", varietyNames };
+  const hasPlantings = lateRequirements.some(
     ({ supplies, mistimedSupplies }) => supplies.length + mistimedSupplies.length > 0,
   );
   return { date, status: hasPlantings ? "short" : "tooSoon", varietyNames };

@@ -35,18 +35,18 @@ export function listPlanWeeks({ today, requirements }: SowingPlan): PlanWeek[] {
   return Array.from({ length: PLAN_WEEK_COUNT }, (_, weekIndex) => {
     const startDate = addDays(today, weekIndex * DAYS_PER_WEEK);
     const endDate = addDays(startDate, DAYS_PER_WEEK - 1);
-    const due = requirements.filter(
+    const dueRequirements = requirements.filter(
       (requirement) =>
         requirement.startDate <= endDate && (weekIndex === 0 || requirement.startDate >= startDate),
     );
-    const sowable = due
+    const sowableRequirements = dueRequirements
       .filter((requirement) => requirement.canSowInTime && requirement.demand.portions.length > 0)
       .sort((first, second) => compareDates(first.plantDate, second.plantDate));
-    const sowings = sowable.filter(needsSowing);
+    const sowings = sowableRequirements.filter(needsSowing);
     return {
       startDate,
       endDate,
-      requirements: sowable,
+      requirements: sowableRequirements,
       sowings,
       plantingCount: sumBy(sowings, countPlantings),
       trayCount: sumBy(sowings, (sowing) => sowing.missingTrayCount),

@@ -1,6 +1,7 @@
 import { addDays, type LocalDate } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import { FLOAT_TOLERANCE, roundUp } from "@/domain/numbers/roundUp";
+import { getFirstJobDate } from "@/domain/plantings/presoak";
 import { drawByPriority } from "@/domain/sowingPlan/allocationPriority";
 import { type Crop, getEarliestPlantDate } from "@/domain/sowingPlan/crop";
 import type { Demand } from "@/domain/sowingPlan/demand";
@@ -58,7 +59,7 @@ export function createRequirement(input: RequirementInput, today: LocalDate): Re
     supplies,
     mistimedSupplies,
     plantDate,
-    startDate: presoakHours > 0 ? addDays(plantDate, -1) : plantDate,
+    startDate: getFirstJobDate(plantDate, presoakHours),
     canSowInTime: plantDate >= getEarliestPlantDate(crop, today),
     needsYield: demand.grams > 0 && crop.planningYield === undefined,
     exactTrayCount,

@@ -9,6 +9,7 @@ import { type DemandByDate, sumDemand } from "@/domain/sowingPlan/demand";
 import { createRequirement, type Requirement } from "@/domain/sowingPlan/requirement";
 import { createStocks, getAvailableSupply, type Stock } from "@/domain/sowingPlan/stock";
 import { countUncutTrays, drawFromSupplies, isInHarvestWindow } from "@/domain/sowingPlan/supply";
+import { compareText } from "@/domain/text/compareText";
 
 export const PLAN_WEEK_COUNT = 4;
 
@@ -104,7 +105,7 @@ export function createSowingPlan(input: PlanInput): SowingPlan {
 
   return {
     today,
-    requirements: requirements.sort((first, second) => (first.id < second.id ? -1 : 1)),
+    requirements: requirements.sort((first, second) => compareText(first.id, second.id)),
     spareStocks: stocks.filter((stock) => stock.trayCount > 0),
     incompleteOrders: [...ordersById.values()].filter(
       (order) => isIncomplete(order, input) && listDeliveryDates(order, today, lastDate).length > 0,

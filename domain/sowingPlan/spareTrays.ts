@@ -20,7 +20,7 @@ export function findMissedDeliveryDate({ planting, managedAllocations }: Stock):
     .find((deliveryDate) => !isInHarvestWindow(planting, deliveryDate));
 }
 
-/** Whether no seed has been soaked or sown, so that the tray count can still change. */
+/** Whether no seed has been soaked or sown. A past `plantDate` counts as sown, because checking steps is optional. */
 export function isUnsown(planting: Planting, today: LocalDate): boolean {
   return (
     planting.plantDate >= today &&
@@ -41,7 +41,7 @@ export function removeSpareTrays({ planting, trayCount }: Stock): Planting {
  * Returns the spare trays that are ready on the delivery day, oldest first. Deliveries draw in date order,
  * so a planting that serves a later one qualifies only if its spare trays fill the whole gap.
  */
-export function findSpareCover(requirement: Requirement, { spareStocks }: SowingPlan): Stock[] {
+export function listMatchingSpareStocks(requirement: Requirement, { spareStocks }: SowingPlan): Stock[] {
   const { crop, deliveryDate, missingTrayCount } = requirement;
   if (requirement.needsYield) return [];
   const candidates = spareStocks
@@ -54,10 +54,11 @@ export function findSpareCover(requirement: Requirement, { spareStocks }: Sowing
     )
     .sort((first, second) => compareDates(first.planting.plantDate, second.planting.plantDate));
 
-  const cover: Stock[] = [];
+  const selectedStocks: Stock[] = [];
   for (const stock of candidates) {
-    const gap = missingTrayCount - sumBy(cover, ({ trayCount }) => trayCount);
-    if (gap > 0) cover.push({ ...stock, trayCount: Math.min(stock.trayCount, gap) });
+    const remainingTrayCount = missingTrayCount - sumBy(selectedStocks, ({ trayCount }) => trayCount);
+    if (remainingTrayCount > 0)
+      selectedStocks.push({ ...stock, trayCount: Math.min(stock.trayCount, remainingTrayCount) });
   }
-  return cover;
+  return selectedStocks;
 }

@@ -1,3 +1,4 @@
+import { groupBy } from "@/domain/collections/groupBy";
 import { compareInstants } from "@/domain/dates/compareInstants";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { Order, Release } from "@/domain/orders/order";
@@ -43,15 +44,11 @@ export function groupReleases(
   ordersById: ReadonlyMap<string, Order>,
   today: LocalDate,
 ): Map<string, Release[]> {
-  const releasesByPlantingId = new Map<string, Release[]>();
-  for (const order of ordersById.values()) {
-    for (const release of order.releasedPlantings ?? []) {
-      if (release.deliveryDate < today) continue;
-      const { plantingId } = release;
-      releasesByPlantingId.set(plantingId, [...(releasesByPlantingId.get(plantingId) ?? []), release]);
-    }
-  }
-  return releasesByPlantingId;
+  const releases = [...ordersById.values()].flatMap((order) => order.releasedPlantings ?? []);
+  return groupBy(
+    releases.filter(({ deliveryDate }) => deliveryDate >= today),
+    ({ plantingId }) => plantingId,
+  );
 }
 
 /** Oldest first: stocks are drawn in this order, so a later top-up is the one that becomes surplus. */

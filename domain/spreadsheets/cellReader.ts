@@ -1,5 +1,6 @@
 import type { z } from "zod";
 
+import { memoize } from "@/domain/collections/memoize";
 import { addMonths, getDateParts, type LocalDate } from "@/domain/dates/localDate";
 import { roundToDecimals } from "@/domain/numbers/arithmetic";
 import type { Field } from "@/domain/spreadsheets/columns";
@@ -12,7 +13,6 @@ import {
   RowError,
   WEIGHT_UNIT_OPTIONS,
 } from "@/domain/spreadsheets/importTypes";
-import { memoizeByText } from "@/domain/spreadsheets/memoizeByText";
 import {
   DECIMAL_SEPARATORS,
   detectDecimalSeparator,
@@ -23,6 +23,7 @@ import {
   UNITS,
 } from "@/domain/spreadsheets/quantityCell";
 import type { Table, TableRow } from "@/domain/spreadsheets/table";
+import { parseJson } from "@/domain/text/parseJson";
 
 const NO_VALUE = /^(?:|[-–—?]+|#?n\/?a|n\.a\.?|none|null|nil|nan|tb[acd]|unknown)$/i;
 const DATE_FIELDS = ["plantDate", "harvestedOn"] as const;
@@ -42,12 +43,15 @@ const COLUMN_QUESTION_SUFFIXES: Partial<Record<Question["type"], string>> = {
   weightBasis: "Basis",
 };
 
-function cleanCell(cell: string): string {
+function normalizeCell(cell: string): string {
   const text = unescapeFormula(cell).trim();
   return NO_VALUE.test(text) ? "" : text;
 }
 
-/** Reads typed values from rows, with the conventions that the whole file or the grower's answers settle. */
+/**
+ * Reads typed values from rows, with the conventions that the whole file or the grower's answers settle.
+ * Parsing is memoized, because a sheet repeats the same few names, dates and amounts on thousands of rows.
+ */
 export class CellReader {
   /** The questions that the cells read so far have raised, by id. */
   readonly questions = new Map<string, Question>();
@@ -59,7 +63,7 @@ export class CellReader {
   private readonly dateOrders;
   private readonly decimalSeparator;
   private readonly parseQuantity;
-  private readonly cleanCell = memoizeByText(cleanCell);
+  private readonly normalizeCell = memoize(normalizeCell);
   private readonly datesByCell = new Map<string, LocalDate>();
   private readonly columnUnits = new Map<Field, Unit | undefined>();
 
@@ -68,10 +72,10 @@ export class CellReader {
     this.choices = choices;
     this.context = context;
     const year = Number(choices.answers.year ?? getDateParts(context.today).year);
-    this.parseDate = memoizeByText((cell) => parseDateCell(cell, year));
+    this.parseDate = memoize((cell: string) => parseDateCell(cell, year));
     this.dateOrders = findCommonOrders(this.listDistinctCells(DATE_FIELDS).map(this.parseDate));
     this.decimalSeparator = detectDecimalSeparator(this.listDistinctCells(WEIGHT_FIELDS));
-    this.parseQuantity = memoizeByText((cell) => parseQuantity(cell, this.decimalSeparator));
+    this.parseQuantity = memoize((cell: string) => parseQuantity(cell, this.decimalSeparator));
   }
 
   /** Returns the cell exactly as it was exported. */
@@ -83,7 +87,7 @@ export class CellReader {
   /** Returns "" for a placeholder such as "N/A". */
   readText(row: TableRow, field: Field): string {
     const index = this.choices.columns[field];
-    return index === undefined ? "" : this.cleanCell(row.cells[index] ?? "");
+    return index === undefined ? "" : this.normalizeCell(row.cells[index] ?? "");
   }
 
   /** Joins a crop and its cultivar as the handbook does: "Radish, Rambo". */
@@ -97,11 +101,7 @@ export class CellReader {
   /** Returns the JSON object of an exported row, or undefined when the cell holds none. */
   readDetails(row: TableRow): object | undefined {
     const text = this.readText(row, "details");
-    try {
-      return text.startsWith("{") ? (JSON.parse(text) as object) : undefined;
-    } catch {
-      return undefined;
-    }
+    return text.startsWith("{") ? (parseJson(text) as object | undefined) : undefined;
   }
 
   /** A date without a year falls in the year that starts on `startDate`, when that is given. */

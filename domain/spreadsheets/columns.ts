@@ -141,8 +141,8 @@ const RULES_BY_KIND: Record<SheetKind, readonly HeadingRule[]> = {
 };
 
 // Neither says whether it is the weight of the seed or of the harvest.
-const BARE_WEIGHT = /^(?:total |actual |net )?(?:weight|wt|grams|ounces|pounds|oz|lbs?|kg)$/;
-const BARE_WEIGHT_PER_TRAY = /^(?:g|grams|oz|ounces) (?:per )?(?:tray|flat)$/;
+const UNQUALIFIED_WEIGHT = /^(?:total |actual |net )?(?:weight|wt|grams|ounces|pounds|oz|lbs?|kg)$/;
+const UNQUALIFIED_WEIGHT_PER_TRAY = /^(?:g|grams|oz|ounces) (?:per )?(?:tray|flat)$/;
 
 const MAX_HEADING_LENGTH = 80;
 
@@ -158,27 +158,27 @@ export function normalizeHeading(heading: string): string {
 
 export function matchColumns(headings: readonly string[], kind: SheetKind): ColumnMap {
   // A heading is also tried without its parenthesis: "Sown (dd/mm)" as "sown".
-  const freeHeadings = headings.map((heading) =>
+  const unmatchedHeadings = headings.map((heading) =>
     [heading, heading.replace(/\([^()]*\)/, "")].map(normalizeHeading),
   );
   const columns: ColumnMap = {};
 
   function applyRule([field, pattern]: HeadingRule, startIndex = 0): void {
     if (columns[field] !== undefined) return;
-    const index = freeHeadings.findIndex(
+    const index = unmatchedHeadings.findIndex(
       (forms, columnIndex) => columnIndex >= startIndex && forms.some((form) => pattern.test(form)),
     );
     if (index === -1) return;
     columns[field] = index;
-    freeHeadings[index] = [];
+    unmatchedHeadings[index] = [];
   }
 
   for (const rule of RULES_BY_KIND[kind]) applyRule(rule);
   if (kind === "varieties") return columns;
   // To the right of the harvest date, a bare weight is the yield. Elsewhere the grower matches it.
-  applyRule(["yieldGrams", BARE_WEIGHT], columns.harvestedOn ?? Infinity);
+  applyRule(["yieldGrams", UNQUALIFIED_WEIGHT], columns.harvestedOn ?? Infinity);
   const hasYieldColumn = (columns.yieldGrams ?? columns.yieldGramsPerTray) !== undefined;
-  if (hasYieldColumn) applyRule(["seedGramsPerTray", BARE_WEIGHT_PER_TRAY]);
+  if (hasYieldColumn) applyRule(["seedGramsPerTray", UNQUALIFIED_WEIGHT_PER_TRAY]);
   return columns;
 }
 

@@ -1,6 +1,6 @@
 import { addDays, createLocalDate, isLocalDate, type LocalDate } from "@/domain/dates/localDate";
 
-export const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"] as const;
+const DATE_ORDERS = ["dayFirst", "monthFirst", "yearFirst"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export interface DateReadings {

@@ -33,7 +33,7 @@ export function createDefaultChoices(
 }
 
 /** Returns why `row` is part of the sheet's layout rather than a record. */
-function findLayoutReason(
+function findLayoutSkipReason(
   reader: CellReader,
   row: TableRow,
   headings: readonly string[],
@@ -73,7 +73,7 @@ export function createImportPlanner(
     rows: missingFields.length > 0 ? [] : table.rows,
     planRow: (row) => {
       const { rowNumber } = row;
-      const reason = findLayoutReason(reader, row, table.headings);
+      const reason = findLayoutSkipReason(reader, row, table.headings);
       if (reason !== undefined) return { rowNumber, name: reader.readName(row), reason };
       try {
         return { rowNumber, ...readRow(row) };

@@ -6,7 +6,7 @@ import {
   type LocalDate,
 } from "@/domain/dates/localDate";
 import { clamp } from "@/domain/numbers/arithmetic";
-import type { Harvest, LossReason, Planting } from "@/domain/plantings/planting";
+import { type Harvest, type LossReason, MAX_OFFSET_DAYS, type Planting } from "@/domain/plantings/planting";
 import { getSchedule } from "@/domain/plantings/schedule";
 import { checkPastEvents } from "@/domain/plantings/scheduleEdits";
 import type { RowNote } from "@/domain/spreadsheets/importTypes";
@@ -26,7 +26,6 @@ const STATUS_PATTERNS = [
   ["harvested", /^(?:harvested|cut|done|complete|finished|sold|delivered|yes$)/i],
   ["open", /^(?:plan|(?:pre-?)?soak|sown|germ|stack|blackout|grow|active|ready|harvestReady|no$)/i],
 ] as const;
-const MAX_OFFSET_DAYS = 1000;
 
 export function parseStatus(text: string): Pick<RowOutcome, "status" | "lossReason"> {
   return {

@@ -1,9 +1,11 @@
 import { z } from "zod";
 
+import { memoize } from "@/domain/collections/memoize";
 import { addDays, getEarlierDate, toLocalInstant } from "@/domain/dates/localDate";
 import { isHarvestDateAssumed } from "@/domain/learnedTimings/daysToHarvest";
 import { createPlanting } from "@/domain/plantings/createPlanting";
 import { notesSchema, type Planting, plantingSchema, trayLabelSchema } from "@/domain/plantings/planting";
+import { findLiveRecord } from "@/domain/records/record";
 import type { CellReader } from "@/domain/spreadsheets/cellReader";
 import { createCropMatcher, getCropKey } from "@/domain/spreadsheets/cropMatching";
 import { applyPreference } from "@/domain/spreadsheets/exportRows";
@@ -16,7 +18,6 @@ import {
   type RowNote,
   type UnknownCrop,
 } from "@/domain/spreadsheets/importTypes";
-import { memoizeByText } from "@/domain/spreadsheets/memoizeByText";
 import { applyRowOutcome } from "@/domain/spreadsheets/plantingOutcome";
 import {
   haveExportedValues,
@@ -50,7 +51,7 @@ export function createPlantingRowReader(
   context: ImportContext,
   unknownCrops: Map<string, UnknownCrop>,
 ): (row: TableRow) => ImportedRow {
-  const matchCrop = memoizeByText(createCropMatcher(context.varieties));
+  const matchCrop = memoize(createCropMatcher(context.varieties));
   const varietiesById = new Map(context.varieties.map((variety) => [variety.id, variety]));
   const exportedIds = new Set<string>();
   const fileCounts = new Map<string, number>();
@@ -60,7 +61,7 @@ export function createPlantingRowReader(
   }
 
   function assertNotStored(id: string): void {
-    if (context.plantings.get(id)?.deleted === false) throw new RowError({ reason: "alreadyPresent" });
+    if (findLiveRecord(context.plantings, id)) throw new RowError({ reason: "alreadyPresent" });
   }
 
   function findVariety(name: string): Variety | undefined {
@@ -74,11 +75,10 @@ export function createPlantingRowReader(
   }
 
   function findPreference({ id }: Variety): VarietyPreference | undefined {
-    const preference = context.varietyPreferences.get(id);
-    return preference?.deleted ? undefined : preference;
+    return findLiveRecord(context.varietyPreferences, id);
   }
 
-  const findTypicalWeights = memoizeByText((name) => {
+  const findTypicalWeights = memoize((name: string) => {
     const variety = findVariety(name);
     if (variety === undefined) return undefined;
     const { seedingRateGPer1020, typicalYieldGPer1020 } = applyPreference(variety, findPreference(variety));
@@ -89,7 +89,7 @@ export function createPlantingRowReader(
   });
   const weightBases = detectWeightBases(reader, (name, field) => findTypicalWeights(name)?.[field]);
   // A tip follows `createdAt` by an hour, so a day before today sends none.
-  const getCreatedAt = memoizeByText((plantDate) =>
+  const getCreatedAt = memoize((plantDate: string) =>
     toLocalInstant(getEarlierDate(plantDate, addDays(context.today, -1)), "12:00"),
   );
 

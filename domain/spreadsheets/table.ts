@@ -61,7 +61,7 @@ function unquoteCell(cell: string): string {
 }
 
 /** Rows are split at "\n", which leaves the "\r" of a CRLF on an unquoted last cell. */
-function cleanCells(cells: readonly string[]): string[] {
+function normalizeCells(cells: readonly string[]): string[] {
   return cells.map((cell, index) => unquoteCell(index === cells.length - 1 ? cell.replace(/\r$/, "") : cell));
 }
 
@@ -120,7 +120,7 @@ export function parseTable(bytes: Uint8Array): Table {
       if (rowNumber <= header.rowNumber || !cells.some(hasText)) return;
       // A stray quote joins the following rows into one cell, which would lose them unnoticed.
       if (errors.length > 0) throw new SpreadsheetError("brokenQuotes", rowNumber);
-      if (rows.push({ rowNumber, cells: cleanCells(cells) }) > MAX_ROW_COUNT)
+      if (rows.push({ rowNumber, cells: normalizeCells(cells) }) > MAX_ROW_COUNT)
         throw new SpreadsheetError("tooManyRows");
     },
   });

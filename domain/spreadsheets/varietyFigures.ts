@@ -95,14 +95,15 @@ export function completeFigures(given: RowFigures, typical: Figures): Figures {
     given.harvestMinDays ??
     Math.min(Math.max(typical.harvestMinDays, givenCoveredDays), given.harvestMaxDays ?? Infinity);
   // A sheet with one figure for the covered days counts all of them in it.
-  const spareDays = givenCoveredDays > 0 ? 0 : harvestMinDays;
-  const stackDays = given.stackDays ?? Math.min(typical.stackDays, spareDays);
+  const availableDayCount = givenCoveredDays > 0 ? 0 : harvestMinDays;
+  const stackDays = given.stackDays ?? Math.min(typical.stackDays, availableDayCount);
   const typicalPresoakHours = typical.presoakHours || (given.needsPresoak ? TYPICAL_PRESOAK_HOURS : 0);
   return {
     presoakHours: given.presoakHours ?? typicalPresoakHours,
     germinationDays: given.germinationDays ?? typical.germinationDays,
     stackDays,
-    blackoutDays: given.blackoutDays ?? Math.min(typical.blackoutDays, Math.max(spareDays - stackDays, 0)),
+    blackoutDays:
+      given.blackoutDays ?? Math.min(typical.blackoutDays, Math.max(availableDayCount - stackDays, 0)),
     harvestMinDays,
     harvestMaxDays: given.harvestMaxDays ?? Math.max(typical.harvestMaxDays, harvestMinDays),
     seedingRateGPer1020: given.seedingRateGPer1020 ?? typical.seedingRateGPer1020,

@@ -4,6 +4,7 @@ import { toLocalInstant } from "@/domain/dates/localDate";
 import { listChangedTimingFields } from "@/domain/newPlanting/preferenceChanges";
 import { parseDecimal } from "@/domain/numbers/numberInput";
 import { seedGramsSchema } from "@/domain/plantings/planting";
+import { findLiveRecord } from "@/domain/records/record";
 import type { CellReader } from "@/domain/spreadsheets/cellReader";
 import { createCropMatcher, getCropKey } from "@/domain/spreadsheets/cropMatching";
 import { type Cell, formatCell } from "@/domain/spreadsheets/csv";
@@ -84,7 +85,7 @@ export function createVarietyRowReader(
   const updatedAt = toLocalInstant(context.today, "00:00").toISOString();
 
   /** "Dun pea" and "Pea, Dun" take their typical figures from "Pea". */
-  function findRelative(name: string): Variety | undefined {
+  function findRelatedVariety(name: string): Variety | undefined {
     const [crop = name] = name.split(/\s*[,(]| - /);
     return matchCrop(name) ?? matchCrop(crop) ?? matchCrop(crop.slice(crop.lastIndexOf(" ") + 1));
   }
@@ -100,8 +101,7 @@ export function createVarietyRowReader(
 
   /** A handbook variety cannot change and its name is taken, so the row becomes the grower's own figures for it. */
   function readPreference(row: TableRow, variety: Variety): ImportedRow {
-    const stored = context.varietyPreferences.get(variety.id);
-    const previous = stored?.deleted ? undefined : stored;
+    const previous = findLiveRecord(context.varietyPreferences, variety.id);
     const current = applyPreference(variety, previous);
     const given = readFigures(reader, row, context.trayAreaRatio);
     const figures = validateFigures(row, given, current);
@@ -133,14 +133,14 @@ export function createVarietyRowReader(
     row: TableRow,
     id: string,
     name: string,
-    relative: Variety | undefined,
+    relatedVariety: Variety | undefined,
   ): ImportedRow {
     const given = readFigures(reader, row, context.trayAreaRatio);
-    const typical = relative ?? TYPICAL_FIGURES;
+    const typical = relatedVariety ?? TYPICAL_FIGURES;
     const figures = validateFigures(row, given, typical);
-    const isRateHeavy = figures.seedingRateGPer1020 > MAX_SEEDING_RATE_GRAMS;
+    const exceedsRateLimit = figures.seedingRateGPer1020 > MAX_SEEDING_RATE_GRAMS;
     const estimatedFields = FIGURE_FIELDS.filter(
-      (field) => given[field] === undefined || (isRateHeavy && field === "seedingRateGPer1020"),
+      (field) => given[field] === undefined || (exceedsRateLimit && field === "seedingRateGPer1020"),
     );
     const variety = reader.validateValue(row, varietySchema, {
       ...figures,
@@ -150,15 +150,15 @@ export function createVarietyRowReader(
       otherNames: [],
       isCustom: true,
       // The variety's own rate has a limit. The preference below carries the real one to every planting.
-      seedingRateGPer1020: isRateHeavy ? MAX_SEEDING_RATE_GRAMS : figures.seedingRateGPer1020,
+      seedingRateGPer1020: exceedsRateLimit ? MAX_SEEDING_RATE_GRAMS : figures.seedingRateGPer1020,
       typicalYieldGPer1020: given.typicalYieldGPer1020,
       flavorNotes: reader.readText(row, "flavorNotes"),
       tips: reader
         .readText(row, "tips")
         .split(/\s*\n\s*/)
         .filter(Boolean),
-      safetyNote: relative?.safetyNote,
-      illustration: relative?.illustration ?? DEFAULT_ILLUSTRATION,
+      safetyNote: relatedVariety?.safetyNote,
+      illustration: relatedVariety?.illustration ?? DEFAULT_ILLUSTRATION,
       estimatedFields,
       updatedAt,
     });
@@ -166,7 +166,7 @@ export function createVarietyRowReader(
     const notes: RowNote[] = [];
     if (FIGURE_FIELDS.some((field) => given[field] === undefined)) notes.push("estimatedFigures");
     if (given.hasReducedRange) notes.push("rangeReduced");
-    if (!isRateHeavy) return createCustomRow(variety, undefined, notes);
+    if (!exceedsRateLimit) return createCustomRow(variety, undefined, notes);
     const preference = { id, seedGramsPer1020: figures.seedingRateGPer1020, updatedAt, deleted: false };
     return createCustomRow(variety, preference, [...notes, "heavyRate"]);
   }
@@ -190,7 +190,7 @@ export function createVarietyRowReader(
     if (stored?.isCustom === false) return readPreference(row, stored);
     const id = exported?.variety.id ?? createImportId(nameKey);
     if (stored !== undefined || storedIds.has(id)) throw new RowError({ reason: "alreadyPresent" });
-    if (exported === undefined) return readCustomVariety(row, id, name, findRelative(name));
+    if (exported === undefined) return readCustomVariety(row, id, name, findRelatedVariety(name));
 
     const { variety, preference } = exported;
     const isUnedited = listVarietyCells(applyPreference(variety, preference)).every(([field, cell]) =>

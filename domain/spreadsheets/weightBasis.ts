@@ -6,7 +6,7 @@ import type { TableRow } from "@/domain/spreadsheets/table";
 const MAX_WEIGHT_RATIO = 2;
 
 /** The columns whose weight may be for one tray or for the whole row. */
-export type BasisField = "seedGrams" | "yieldGrams";
+type BasisField = "seedGrams" | "yieldGrams";
 
 /** Undefined where the grower has to be asked. */
 export type WeightBases = Record<BasisField, WeightBasis | undefined>;

@@ -4,7 +4,7 @@ import type { DesktopAddress } from "@/domain/sync/syncState";
 
 export const DEFAULT_DESKTOP_PORT = 8765;
 
-const MAX_PORT = 65_535;
+export const MAX_PORT = 65_535;
 const MAX_ADDRESS_LENGTH = 300;
 const LOCAL_RANGES = new Set(["private", "linkLocal", "loopback", "uniqueLocal"]);
 const NAME_PATTERN = /^[a-z0-9-]{1,63}(?:\.[a-z0-9-]{1,63})*$/;
@@ -14,7 +14,7 @@ const IPV6_PATTERN = /^[0-9a-f:]+$/;
 const ADDRESS_PATTERN = /^(?:http:\/\/)?(?:\[([^\]]+)\]|([^:/]+))(?::(\d+))?\/?$/;
 const PAIRING_URL_PREFIX = "traylight://pair?";
 
-export type AddressError = "hostInvalid" | "hostNotLocal" | "portInvalid";
+type AddressError = "hostInvalid" | "hostNotLocal" | "portInvalid";
 export type AddressResult = { address: DesktopAddress } | { error: AddressError };
 
 /** Sync is cleartext HTTP, so a host outside the local network is refused. `host` must be lowercase. */

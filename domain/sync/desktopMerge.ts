@@ -52,19 +52,19 @@ export function mergeSyncRequest(
 ): { accepted: DesktopRecords; reply: SyncReply } {
   const accepted = acceptChanges(records, changes, now);
   const sinceTime = since ? Date.parse(since) : -Infinity;
-  const unseen = [...records.values()]
+  const unsentRecords = [...records.values()]
     .filter(({ change, receiptTime }) => receiptTime > sinceTime && !accepted.has(getChangeKey(change)))
     .sort((first, second) => first.receiptTime - second.receiptTime);
-  const page = unseen.slice(0, MAX_PAGE_SIZE);
-  const pageEnd = unseen.length > MAX_PAGE_SIZE ? page.at(-1) : undefined;
-  const winners = changes
+  const page = unsentRecords.slice(0, MAX_PAGE_SIZE);
+  const pageEnd = unsentRecords.length > MAX_PAGE_SIZE ? page.at(-1) : undefined;
+  const conflictingRecords = changes
     .map(getChangeKey)
     .flatMap((key) => (accepted.has(key) ? [] : (records.get(key) ?? [])));
   const serverTime = pageEnd?.receiptTime ?? getLastReceiptTime(accepted.size > 0 ? accepted : records);
   return {
     accepted,
     reply: {
-      changes: [...new Set([...page, ...winners])].map(({ change }) => change),
+      changes: [...new Set([...page, ...conflictingRecords])].map(({ change }) => change),
       serverTime: new Date(serverTime).toISOString(),
       ...(pageEnd && { hasMore: true }),
     },

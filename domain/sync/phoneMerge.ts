@@ -48,7 +48,7 @@ export interface PhoneMerge {
   /** The marks to add or update. */
   unsentChanges: UnsentChange[];
   /** The ids of the marks to remove. */
-  settledKeys: string[];
+  syncedKeys: string[];
 }
 
 function findLocalChange({ plantings, seedSources }: PhoneData, key: string): LocalChange | undefined {
@@ -126,7 +126,7 @@ function mergeRecords(
 function updateMarks(
   data: PhoneData,
   { isFullSync, sent, received }: Exchange,
-): Pick<PhoneMerge, "unsentChanges" | "settledKeys"> {
+): Pick<PhoneMerge, "unsentChanges" | "syncedKeys"> {
   // A restore during a full sync adds records without marks, and cannot be detected from `since`.
   const candidates = isFullSync
     ? listAllChanges(data)
@@ -145,7 +145,7 @@ function updateMarks(
   }
   return {
     unsentChanges: [...marks.values()],
-    settledKeys: [...data.unsentChanges.keys()].filter((key) => !marks.has(key)),
+    syncedKeys: [...data.unsentChanges.keys()].filter((key) => !marks.has(key)),
   };
 }
 

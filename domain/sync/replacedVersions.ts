@@ -21,8 +21,8 @@ const EVENT_FIELD_PREFIX = "completedEvents.";
 
 /** Compares as JSON does, where an undefined property equals an absent one. */
 export function isSameValue(first: unknown, second: unknown): boolean {
-  const normalize = (value: unknown): unknown => JSON.parse(JSON.stringify([value]));
-  return first === second || isDeepEqual(normalize(first), normalize(second));
+  const normalizeValue = (value: unknown): unknown => JSON.parse(JSON.stringify([value]));
+  return first === second || isDeepEqual(normalizeValue(first), normalizeValue(second));
 }
 
 export function listEntries(record: SyncedRecord): Entry[] {

@@ -1,20 +1,18 @@
+import { groupBy } from "@/domain/collections/groupBy";
 import { compareDates, type LocalDate } from "@/domain/dates/localDate";
 import { getFinishDate } from "@/domain/plantings/outcomes";
 import type { Planting } from "@/domain/plantings/planting";
 import { getSchedule } from "@/domain/plantings/schedule";
 import { getStatus } from "@/domain/plantings/status";
+import { compareText } from "@/domain/text/compareText";
 
 export const TRAY_GROUPS = ["growing", "planned", "finished"] as const;
 export type TrayGroup = (typeof TRAY_GROUPS)[number];
 
-/** Breaks ties, so that the order does not depend on the order of storage. */
-function compareIds(first: Planting, second: Planting): number {
-  return first.id < second.id ? -1 : 1;
-}
-
+/** The id breaks ties, so that the order does not depend on the order of storage. */
 function sortByDate(plantings: Planting[], getDate: (planting: Planting) => LocalDate): Planting[] {
   return plantings.sort(
-    (first, second) => compareDates(getDate(first), getDate(second)) || compareIds(first, second),
+    (first, second) => compareDates(getDate(first), getDate(second)) || compareText(first.id, second.id),
   );
 }
 
@@ -35,13 +33,7 @@ export function listPlannedPlantings(openPlantings: readonly Planting[], today: 
 
 /** The latest finish comes first. Sorts the distinct dates, because a comparator over all history is slow. */
 export function sortFinishedPlantings(finishedPlantings: readonly Planting[]): Planting[] {
-  const plantingsByDate = new Map<LocalDate, Planting[]>();
-  for (const planting of finishedPlantings) {
-    const date = getFinishDate(planting);
-    const plantings = plantingsByDate.get(date);
-    if (plantings === undefined) plantingsByDate.set(date, [planting]);
-    else plantings.push(planting);
-  }
+  const plantingsByDate = groupBy(finishedPlantings, getFinishDate);
   return [...plantingsByDate.keys()]
     .sort()
     .reverse()

@@ -5,7 +5,7 @@ import { numberInputSchema } from "@/domain/numbers/numberInput";
 import { MAX_TRAY_SIDE_INCHES, MIN_TRAY_SIDE_INCHES, type TraySize } from "@/domain/settings/traySize";
 
 export const LENGTH_UNITS = ["in", "cm"] as const;
-export type LengthUnit = (typeof LENGTH_UNITS)[number];
+type LengthUnit = (typeof LENGTH_UNITS)[number];
 
 const UNITS_PER_INCH = { in: 1, cm: 2.54 };
 

@@ -7,7 +7,7 @@ export const MAX_DAY_COUNT = 60;
 export const MAX_PRESOAK_HOURS = 24;
 export const MAX_SEEDING_RATE_GRAMS = 200;
 export const MAX_TIP_COUNT = 12;
-export const MAX_TEXT_LENGTH = 300;
+const MAX_TEXT_LENGTH = 300;
 
 export const DIFFICULTIES = ["easy", "medium", "hard"] as const;
 export type Difficulty = (typeof DIFFICULTIES)[number];

@@ -1,3 +1,4 @@
+import { compareText } from "@/domain/text/compareText";
 import { createSearchMatcher, normalizeText } from "@/domain/text/search";
 import type { Variety } from "@/domain/varieties/variety";
 
@@ -19,7 +20,7 @@ export function createVarietySearchIndex(varieties: readonly Variety[]): Variety
       const allNames = `${name} ${normalizeText([...variety.otherNames, variety.scientificName].join(" "))}`;
       return { variety, name, allNames, allText: `${allNames} ${normalizeText(variety.flavorNotes)}` };
     })
-    .sort((first, second) => Number(first.name > second.name) - Number(first.name < second.name));
+    .sort((first, second) => compareText(first.name, second.name));
 }
 
 /**

@@ -1,7 +1,8 @@
+import { groupBy } from "@/domain/collections/groupBy";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import type { Job, JobAction } from "@/domain/workSheet/jobs";
 
-export type GroupAction = Exclude<JobAction, "readyToCut">;
+type GroupAction = Exclude<JobAction, "readyToCut">;
 
 /** The jobs of one action and one variety. */
 export interface JobGroup {
@@ -15,26 +16,26 @@ export interface JobGroup {
   seedGrams: number;
 }
 
-/** Returns the groups in the order of their first job. */
-export function groupJobs(jobs: readonly Job[]): JobGroup[] {
-  const groups = new Map<string, JobGroup>();
-  for (const job of jobs) {
-    const { varietyId, varietyName } = job;
-    const action = job.action === "readyToCut" ? "harvestStart" : job.action;
-    const key = `${action}:${varietyId}:${varietyName}`;
-    const group = groups.get(key);
-    if (group) group.jobs.push(job);
-    else groups.set(key, { key, action, varietyName, jobs: [job], doneCount: 0, trayCount: 0, seedGrams: 0 });
-  }
+function getGroupAction({ action }: Job): GroupAction {
+  return action === "readyToCut" ? "harvestStart" : action;
+}
 
-  for (const group of groups.values()) {
-    const openJobs = group.jobs.filter((job) => !job.event.done);
-    const countedJobs = openJobs.length > 0 ? openJobs : group.jobs;
-    group.doneCount = group.jobs.length - openJobs.length;
-    group.trayCount = sumBy(countedJobs, (job) => job.trayCount);
-    group.seedGrams = sumBy(countedJobs, (job) => job.seedGrams);
-  }
-  return [...groups.values()];
+/** Returns the groups in the order of their first job. */
+export function groupJobs(allJobs: readonly Job[]): JobGroup[] {
+  const jobsByKey = groupBy(allJobs, (job) => `${getGroupAction(job)}:${job.varietyId}:${job.varietyName}`);
+  return [...jobsByKey].map(([key, jobs]) => {
+    const openJobs = jobs.filter((job) => !job.event.done);
+    const countedJobs = openJobs.length > 0 ? openJobs : jobs;
+    return {
+      key,
+      action: getGroupAction(jobs[0]),
+      varietyName: jobs[0].varietyName,
+      jobs,
+      doneCount: jobs.length - openJobs.length,
+      trayCount: sumBy(countedJobs, (job) => job.trayCount),
+      seedGrams: sumBy(countedJobs, (job) => job.seedGrams),
+    };
+  });
 }
 
 /** Returns the distinct, non-empty tray labels of the group. */

@@ -1,6 +1,5 @@
 import { addDays, countDaysBetween, listDates, type LocalDate } from "@/domain/dates/localDate";
-import { sumBy } from "@/domain/numbers/arithmetic";
-import { countRemainingTrays, isFinished } from "@/domain/plantings/harvests";
+import { countRemainingTrays, countTraysOnDate, isFinished } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
 import { getSowingDate } from "@/domain/plantings/presoak";
 import {
@@ -10,6 +9,7 @@ import {
   type ScheduleEvent,
   type StepAction,
 } from "@/domain/plantings/schedule";
+import { compareText } from "@/domain/text/compareText";
 
 /** "readyToCut" is a later day of an open harvest window, and "harvested" is a recorded cut. */
 export type JobAction = StepAction | "readyToCut" | "harvested";
@@ -47,11 +47,6 @@ const ACTION_ORDER: Record<JobAction, number> = {
   lightsOn: 9,
 };
 
-function compareText(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
-}
-
 /** Orders by action, variety, date and tray label. Checking a job does not change its position. */
 export function compareJobs(first: Job, second: Job): number {
   return (
@@ -63,14 +58,8 @@ export function compareJobs(first: Job, second: Job): number {
   );
 }
 
-/** Returns the trays that were not lost before `date`. */
-function countTraysOn(planting: Planting, date: LocalDate): number {
-  const lostTrayCount = sumBy(planting.losses, (loss) => (loss.date < date ? loss.trayCount : 0));
-  return Math.max(planting.trayCount - lostTrayCount, 0);
-}
-
 function createJob(planting: Planting, event: ScheduleEvent): Job {
-  const trayCount = event.done ? countTraysOn(planting, event.date) : countRemainingTrays(planting);
+  const trayCount = event.done ? countTraysOnDate(planting, event.date) : countRemainingTrays(planting);
   const usesSeed = event.type === "presoak" || event.type === "plant";
   return {
     id: event.id,

@@ -1,5 +1,6 @@
 import { listDeliveryDates } from "@/domain/orders/deliveries";
 import type { Order, OrderLine } from "@/domain/orders/order";
+import { listProductVarietyIds } from "@/domain/orders/portions";
 import { calculateOrderShortages } from "@/domain/sowingPlan/allocationPriority";
 import { exceedsAmount } from "@/domain/sowingPlan/allocations";
 import { calculateCoveredAmount, hasShortage } from "@/domain/sowingPlan/requirement";
@@ -39,11 +40,6 @@ function listDeliveredOrders({ customerName, deliveryDate }: PackingList, contex
     (order) =>
       order.customerName === customerName && listDeliveryDates(order, deliveryDate, deliveryDate).length > 0,
   );
-}
-
-function listVarietyIds({ productKind, productId }: OrderLine, { blendsById }: PackingContext): string[] {
-  if (productKind === "variety") return [productId];
-  return blendsById.get(productId)?.parts.map((part) => part.varietyId) ?? [];
 }
 
 function createItem(line: OrderLine, { blendsById, getCrop }: PackingContext): PackingItem {
@@ -93,9 +89,9 @@ export function buildPackingContents(list: PackingList, context: PackingContext)
     .filter(
       (line) =>
         earlyVarietyIds.length === 0 ||
-        listVarietyIds(line, context).some((id) => earlyVarietyIds.includes(id)),
+        listProductVarietyIds(line, context.blendsById).some((id) => earlyVarietyIds.includes(id)),
     );
-  const varietyIds = new Set(orderLines.flatMap((line) => listVarietyIds(line, context)));
+  const varietyIds = new Set(orderLines.flatMap((line) => listProductVarietyIds(line, context.blendsById)));
   const requirements = context.requirements.filter(
     (requirement) => requirement.deliveryDate === deliveryDate && varietyIds.has(requirement.crop.variety.id),
   );

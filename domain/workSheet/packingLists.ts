@@ -4,7 +4,7 @@ import type { Allocation, Planting } from "@/domain/plantings/planting";
 import { getSchedule } from "@/domain/plantings/schedule";
 import { isInHarvestWindow } from "@/domain/sowingPlan/supply";
 
-export interface PackingLine {
+interface PackingLine {
   varietyName: string;
   /** The amount ordered by weight. */
   grams: number;

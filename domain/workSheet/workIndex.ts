@@ -1,3 +1,4 @@
+import { memoize } from "@/domain/collections/memoize";
 import { getMonthStart, type LocalDate } from "@/domain/dates/localDate";
 import { isFinished } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
@@ -6,7 +7,7 @@ import { type Job, listJobs } from "@/domain/workSheet/jobs";
 import { listPackingEntries, type PackingEntry } from "@/domain/workSheet/packingLists";
 
 /** What falls on one date, in no particular order. */
-export interface DayEntries {
+interface DayEntries {
   jobs: Job[];
   packingEntries: PackingEntry[];
   germinatingVarietyNames: string[];
@@ -25,17 +26,11 @@ export interface WorkIndex {
 
 type PlantingEntries = Pick<DayEntries, "jobs" | "packingEntries">;
 
-const entriesByPlanting = new WeakMap<Planting, PlantingEntries>();
-
 /** Memoized by the identity of `planting`, so that one edit recomputes one planting. */
-function getPlantingEntries(planting: Planting): PlantingEntries {
-  let entries = entriesByPlanting.get(planting);
-  if (entries === undefined) {
-    entries = { jobs: listJobs(planting), packingEntries: listPackingEntries(planting) };
-    entriesByPlanting.set(planting, entries);
-  }
-  return entries;
-}
+const getPlantingEntries = memoize(
+  (planting: Planting) => ({ jobs: listJobs(planting), packingEntries: listPackingEntries(planting) }),
+  new WeakMap<Planting, PlantingEntries>(),
+);
 
 function createDayEntries(): DayEntries {
   return { jobs: [], packingEntries: [], germinatingVarietyNames: [] };
@@ -43,14 +38,7 @@ function createDayEntries(): DayEntries {
 
 function indexByDate(plantings: readonly Planting[]): Map<LocalDate, DayEntries> {
   const days = new Map<LocalDate, DayEntries>();
-  function getDay(date: LocalDate): DayEntries {
-    let day = days.get(date);
-    if (day === undefined) {
-      day = createDayEntries();
-      days.set(date, day);
-    }
-    return day;
-  }
+  const getDay = memoize<LocalDate, DayEntries>(createDayEntries, days);
 
   for (const planting of plantings) {
     const { jobs, packingEntries } = getPlantingEntries(planting);
@@ -82,13 +70,10 @@ function filterByMonth(finishedPlantings: readonly Planting[], monthStart: Local
 
 /** Indexes each month of `finishedPlantings` when one of its dates is first requested. */
 export function createHistoryLookup(finishedPlantings: readonly Planting[]): DayLookup {
-  const months = new Map<LocalDate, Map<LocalDate, DayEntries>>();
-  return (date) => {
-    const monthStart = getMonthStart(date);
-    const days = months.get(monthStart) ?? indexByDate(filterByMonth(finishedPlantings, monthStart));
-    months.set(monthStart, days);
-    return days.get(date) ?? createDayEntries();
-  };
+  const indexMonth = memoize((monthStart: LocalDate) =>
+    indexByDate(filterByMonth(finishedPlantings, monthStart)),
+  );
+  return (date) => indexMonth(getMonthStart(date)).get(date) ?? createDayEntries();
 }
 
 export function createWorkIndex(

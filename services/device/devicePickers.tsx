@@ -5,7 +5,7 @@ import DateTimePicker, {
 import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 
-import { type LocalDate, toLocalDate, toLocalInstant } from "@/domain/dates/localDate";
+import { type LocalDate, toLocalDate, toLocalInstant, toLocalTime } from "@/domain/dates/localDate";
 import type {
   DatePickerProps,
   DateTimePickers,
@@ -100,10 +100,6 @@ function DatePicker({
       }}
     />
   );
-}
-
-function toLocalTime(instant: Date): string {
-  return [instant.getHours(), instant.getMinutes()].map((part) => String(part).padStart(2, "0")).join(":");
 }
 
 function TimePicker({ value, uses24HourClock, onChange, ...props }: TimePickerProps): ReactElement {

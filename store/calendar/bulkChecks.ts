@@ -1,28 +1,12 @@
 import type { LocalDate } from "@/domain/dates/localDate";
-import type { Planting } from "@/domain/plantings/planting";
 import { isCheckableEventType, type ScheduleEvent } from "@/domain/plantings/schedule";
 import { checkEvent, recordPlantedToday, uncheckEvent } from "@/domain/plantings/scheduleEdits";
-import { editPlantings } from "@/store/plantings/editPlantings";
+import { editEvents } from "@/store/plantings/editPlantings";
 import type { ChangeReceipt } from "@/store/records/recordThunks";
 import type { AppThunk } from "@/store/storeTypes";
 
 export function listLatePlantEvents(events: readonly ScheduleEvent[], today: LocalDate): ScheduleEvent[] {
   return events.filter((event) => event.type === "plant" && event.date < today);
-}
-
-function editEvents(
-  events: readonly ScheduleEvent[],
-  edit: (planting: Planting, plantingEvents: ScheduleEvent[], today: LocalDate) => Planting,
-): AppThunk<ChangeReceipt> {
-  return editPlantings(
-    events.map((event) => event.plantingId),
-    (planting, { today }) =>
-      edit(
-        planting,
-        events.filter((event) => event.plantingId === planting.id),
-        today,
-      ),
-  );
 }
 
 /** Checks `events`, but moves each late planting to today, which leaves its later steps open. */

@@ -9,22 +9,26 @@ import { buildWorkSheet } from "@/domain/workSheet/workSheet";
 import { createHistoryLookup, createWorkIndex } from "@/domain/workSheet/workIndex";
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectFinishedPlantings, selectOpenPlantings } from "@/store/plantings/plantingSelectors";
+import { selectFirstWeekday } from "@/store/settings/settingsSelectors";
 import type { RootState } from "@/store/storeTypes";
 import { selectCustomersPastSowingDate } from "@/store/workSheet/packingSelectors";
 
 // The default memoizer would keep a result for every date that was ever selected.
-const keepLastResult = { memoize: lruMemoize, argsMemoize: lruMemoize };
+const LAST_RESULT_OPTIONS = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
 const selectDate = (_state: RootState, date: LocalDate): LocalDate => date;
 const selectPeriod = (_state: RootState, _date: LocalDate, period: Period): Period => period;
-const selectFirstWeekday = (state: RootState): number => state.settings.firstWeekday;
 
-const selectHistoryLookup = createSelector([selectFinishedPlantings], createHistoryLookup, keepLastResult);
+const selectHistoryLookup = createSelector(
+  [selectFinishedPlantings],
+  createHistoryLookup,
+  LAST_RESULT_OPTIONS,
+);
 
 const selectWorkIndex = createSelector(
   [selectOpenPlantings, selectHistoryLookup, selectCustomersPastSowingDate],
   createWorkIndex,
-  keepLastResult,
+  LAST_RESULT_OPTIONS,
 );
 
 export function selectHasPlantings(state: RootState): boolean {
@@ -34,7 +38,7 @@ export function selectHasPlantings(state: RootState): boolean {
 export const selectTodaySummary = createSelector(
   [selectWorkIndex, selectToday],
   summarizeToday,
-  keepLastResult,
+  LAST_RESULT_OPTIONS,
 );
 
 export function selectWateredTrayCount(state: RootState): number {
@@ -45,19 +49,19 @@ export function selectWateredTrayCount(state: RootState): number {
 export const selectAgenda = createSelector(
   [selectWorkIndex, selectDate, selectToday],
   buildAgenda,
-  keepLastResult,
+  LAST_RESULT_OPTIONS,
 );
 
 export const selectCalendarGrid = createSelector(
   [selectWorkIndex, selectDate, selectPeriod, selectFirstWeekday, selectToday],
   (index, date, period, firstWeekday, today) =>
     buildCalendarGrid(index, getPeriodRange(date, period, firstWeekday), firstWeekday, today),
-  keepLastResult,
+  LAST_RESULT_OPTIONS,
 );
 
 export const selectWorkSheet = createSelector(
   [selectWorkIndex, selectDate, selectPeriod, selectFirstWeekday, selectToday],
   (index, date, period, firstWeekday, today) =>
     buildWorkSheet(index, getPeriodRange(date, period, firstWeekday), today),
-  keepLastResult,
+  LAST_RESULT_OPTIONS,
 );

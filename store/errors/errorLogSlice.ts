@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { compareInstants } from "@/domain/dates/compareInstants";
 import { type ErrorLogEntry, MAX_ERROR_LOG_ENTRY_COUNT } from "@/domain/errors/errorLog";
 import { dataChanged, dataLoaded } from "@/store/records/recordActions";
 
@@ -9,7 +10,7 @@ const initialState: ErrorLogEntry[] = [];
 function mergeEntries(first: ErrorLogEntry[], second: ErrorLogEntry[]): ErrorLogEntry[] {
   const entriesById = new Map([...first, ...second].map((entry) => [entry.id, entry]));
   return [...entriesById.values()]
-    .sort((earlier, later) => Date.parse(earlier.at) - Date.parse(later.at))
+    .sort((earlier, later) => compareInstants(earlier.at, later.at))
     .slice(-MAX_ERROR_LOG_ENTRY_COUNT);
 }
 

@@ -6,6 +6,7 @@ import type {
   PlannedNotification,
 } from "@/domain/notifications/plannedNotification";
 import { i18n } from "@/i18n/i18n";
+import { describeTrays } from "@/i18n/trayText";
 
 const MAX_NAME_COUNT = 3;
 
@@ -21,15 +22,10 @@ function formatVarietyNames(jobs: readonly NotifiedJob[]): string {
   return remainingCount > 0 ? t("text.moreNames", { names, remainingCount }) : names;
 }
 
-function formatTrays({ trayCount, trayLabel }: NotifiedJob): string {
-  const trays = t("steps:trayCount", { count: trayCount });
-  return trayLabel === "" ? trays : `${trays} · ${trayLabel}`;
-}
-
 function describeDigest(jobs: NotifiedJobs): NotificationText {
   const [job] = jobs;
   if (jobs.length === 1)
-    return { title: `${t(`steps:action.${job.action}`)}: ${job.varietyName}`, body: formatTrays(job) };
+    return { title: `${t(`steps:action.${job.action}`)}: ${job.varietyName}`, body: describeTrays(job) };
 
   const lines = [...new Set(jobs.map(({ action }) => action))].map(
     (action) =>
@@ -46,7 +42,7 @@ function describeReminder(kind: "presoakReminder" | "harvestSoon", jobs: Notifie
     };
 
   const [job] = jobs;
-  const values = { varietyName: job.varietyName, trays: formatTrays(job), hours: job.presoakHours };
+  const values = { varietyName: job.varietyName, trays: describeTrays(job), hours: job.presoakHours };
   return { title: t(`text.${kind}.title`, values), body: t(`text.${kind}.body`, values) };
 }
 

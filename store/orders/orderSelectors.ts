@@ -10,12 +10,12 @@ import {
   type OrderStatus,
 } from "@/domain/orders/deliveries";
 import type { Order, OrderLine } from "@/domain/orders/order";
-import { usesBlend } from "@/domain/orders/portions";
+import { listProductVarietyIds, usesBlend } from "@/domain/orders/portions";
+import { findLiveRecord, listLiveRecords } from "@/domain/records/record";
 import { getEarliestDeliveryDate } from "@/domain/sowingPlan/crop";
 import { listUpcomingDeliveries } from "@/domain/sowingPlan/deliveryCoverage";
 import { createSearchMatcher, normalizeText } from "@/domain/text/search";
 import { selectToday } from "@/store/clock/todaySlice";
-import { findLiveRecord, listLiveRecords } from "@/store/records/collectionReducer";
 import { selectCropGetter, selectSowingPlan } from "@/store/sowingPlan/sowingPlanSelectors";
 import type { RootState } from "@/store/storeTypes";
 import { selectVarietyById } from "@/store/varieties/varietySelectors";
@@ -94,11 +94,7 @@ export function selectEarliestDeliveryDate(state: RootState, products: readonly 
   const getCrop = selectCropGetter(state);
   const today = selectToday(state);
   return products
-    .flatMap(({ productKind, productId }) =>
-      productKind === "variety"
-        ? [productId]
-        : (selectBlendById(state, productId)?.parts.map((part) => part.varietyId) ?? []),
-    )
+    .flatMap((product) => listProductVarietyIds(product, state.blends))
     .flatMap((varietyId) => getCrop(varietyId) ?? [])
     .map((crop) => getEarliestDeliveryDate(crop, today))
     .reduce(getLaterDate, today);

@@ -6,9 +6,9 @@ import { getBucketKey, VERSION_KEY } from "@/store/persistence/storageKeys";
 import { recoverTransaction, type StorageEntry, writeTransaction } from "@/store/persistence/transaction";
 import type { DataChange } from "@/store/records/recordActions";
 
-/** The write queue. It writes only what is queued after `open`. */
+/** The write queue. It writes only what is queued after `loadContents`. */
 export interface Persistence {
-  open: (contents: StorageContents) => void;
+  loadContents: (contents: StorageContents) => void;
   queueRecords: (change: DataChange) => void;
   /** Queues `value` to be stored as JSON under `key`. */
   queueValue: (key: string, value: unknown) => void;
@@ -25,7 +25,7 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
   const queuedValues = new Map<string, unknown>();
   let lastTask: Promise<unknown> = Promise.resolve();
 
-  function open(contents: StorageContents): void {
+  function loadContents(contents: StorageContents): void {
     ({ buckets, hasVersionKey } = contents);
   }
 
@@ -78,5 +78,11 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     return result;
   }
 
-  return { open, queueRecords, queueValue, runExclusively, flush: () => runExclusively(writeQueuedValues) };
+  return {
+    loadContents,
+    queueRecords,
+    queueValue,
+    runExclusively,
+    flush: () => runExclusively(writeQueuedValues),
+  };
 }

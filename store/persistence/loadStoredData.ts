@@ -17,7 +17,7 @@ function describeDamage({ damagedEntries, data }: StorageContents): LoadProblem 
   };
 }
 
-function readAndLoad(): AppThunk<Promise<boolean>> {
+function loadStorageContents(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { storage, persistence }) => {
     // The state may hold edits that are not stored yet.
     if (getState().storageStatus.isLoaded) return true;
@@ -38,7 +38,7 @@ function readAndLoad(): AppThunk<Promise<boolean>> {
     }
 
     const hasUnstoredErrors = getState().errorLog.length > 0;
-    persistence.open(contents);
+    persistence.loadContents(contents);
     dispatch(dataLoaded(contents.data));
     if (hasUnstoredErrors) persistence.queueValue(DOCUMENT_KEYS.errorLog, getState().errorLog);
     dispatch(loadSucceeded());
@@ -49,7 +49,8 @@ function readAndLoad(): AppThunk<Promise<boolean>> {
 /** Resolves to whether the data is loaded. Otherwise it reports a `LoadProblem` and changes no storage. */
 export function loadStoredData(): AppThunk<Promise<boolean>> {
   // Reading recovers an interrupted transaction, which would disturb one that is in progress.
-  return (dispatch, _getState, { persistence }) => persistence.runExclusively(() => dispatch(readAndLoad()));
+  return (dispatch, _getState, { persistence }) =>
+    persistence.runExclusively(() => dispatch(loadStorageContents()));
 }
 
 /** Sets the damaged values aside and loads the rest. Rejects when they cannot be set aside. */

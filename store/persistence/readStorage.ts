@@ -5,6 +5,7 @@ import { COLLECTION_NAMES, COLLECTION_SCHEMAS, FORMAT_VERSION } from "@/domain/r
 import type { VersionedRecord } from "@/domain/records/record";
 import { pickValidSettings, settingsSchema } from "@/domain/settings/settings";
 import { syncStateSchema } from "@/domain/sync/syncState";
+import { parseJson } from "@/domain/text/parseJson";
 import type { KeyValueStorage } from "@/services/AppServices";
 import { DOCUMENT_KEYS, getCollectionKeyPrefix, VERSION_KEY } from "@/store/persistence/storageKeys";
 import { readEntries, recoverTransaction } from "@/store/persistence/transaction";
@@ -32,14 +33,6 @@ export interface StorageContents {
   buckets: Map<string, readonly VersionedRecord[]>;
   damagedEntries: DamagedEntry[];
   hasVersionKey: boolean;
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 function parseBucket(

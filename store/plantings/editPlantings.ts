@@ -1,3 +1,4 @@
+import { groupBy } from "@/domain/collections/groupBy";
 import { type LocalDate, toLocalDate } from "@/domain/dates/localDate";
 import type { Planting } from "@/domain/plantings/planting";
 import { isCheckableEventType, type ScheduleEvent } from "@/domain/plantings/schedule";
@@ -31,19 +32,25 @@ export function editPlantings(
   };
 }
 
-/** Checks `events` on their scheduled dates. Skips harvest events, which need the harvest sheet. */
-export function checkEvents(
-  events: readonly Pick<ScheduleEvent, "plantingId" | "type">[],
+type EventReference = Pick<ScheduleEvent, "plantingId" | "type">;
+
+/** Applies `edit` once to each planting that `events` name, with that planting's events. */
+export function editEvents<Event extends EventReference>(
+  events: readonly Event[],
+  edit: (planting: Planting, plantingEvents: Event[], today: LocalDate) => Planting,
 ): AppThunk<ChangeReceipt> {
-  return editPlantings(
-    events.map((event) => event.plantingId),
-    (planting, { today }) => {
-      let checked = planting;
-      for (const { plantingId, type } of events) {
-        if (plantingId === planting.id && isCheckableEventType(type))
-          checked = checkEvent(checked, type, today);
-      }
-      return checked;
-    },
+  const eventsByPlantingId = groupBy(events, (event) => event.plantingId);
+  return editPlantings([...eventsByPlantingId.keys()], (planting, { today }) =>
+    edit(planting, eventsByPlantingId.get(planting.id) ?? [], today),
+  );
+}
+
+/** Checks `events` on their scheduled dates. Skips harvest events, which need the harvest sheet. */
+export function checkEvents(events: readonly EventReference[]): AppThunk<ChangeReceipt> {
+  return editEvents(events, (planting, plantingEvents, today) =>
+    plantingEvents
+      .map((event) => event.type)
+      .filter(isCheckableEventType)
+      .reduce((checked, type) => checkEvent(checked, type, today), planting),
   );
 }

@@ -1,8 +1,9 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
+import { groupByVariety } from "@/domain/collections/groupBy";
 import { isFinished } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
-import { findLiveRecord } from "@/store/records/collectionReducer";
+import { findLiveRecord } from "@/domain/records/record";
 import type { RootState } from "@/store/storeTypes";
 
 export function selectPlantingById(state: RootState, plantingId: string): Planting | undefined {
@@ -26,10 +27,10 @@ const selectPartition = createSelector(
   { memoize: lruMemoize },
 );
 
-const keepEqualList = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: haveSameItems } };
+const STABLE_LIST_OPTIONS = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: haveSameItems } };
 
 /** The plantings that still have trays, planned ones included, in no particular order. */
-export const selectOpenPlantings = createSelector([selectPartition], ({ open }) => open, keepEqualList);
+export const selectOpenPlantings = createSelector([selectPartition], ({ open }) => open, STABLE_LIST_OPTIONS);
 
 /**
  * The harvested and discarded plantings, in no particular order. The array keeps its identity while only
@@ -38,7 +39,7 @@ export const selectOpenPlantings = createSelector([selectPartition], ({ open }) 
 export const selectFinishedPlantings = createSelector(
   [selectPartition],
   ({ finished }) => finished,
-  keepEqualList,
+  STABLE_LIST_OPTIONS,
 );
 
 /** Every planting that is not deleted. Prefer the two selectors above, which change less often. */
@@ -50,14 +51,6 @@ export const selectAllPlantings = createSelector(
 /** The finished plantings of each variety id, in no particular order. */
 export const selectHistoryByVarietyId = createSelector(
   [selectFinishedPlantings],
-  (plantings): ReadonlyMap<string, readonly Planting[]> => {
-    const history = new Map<string, Planting[]>();
-    for (const planting of plantings) {
-      const varietyPlantings = history.get(planting.varietyId);
-      if (varietyPlantings === undefined) history.set(planting.varietyId, [planting]);
-      else varietyPlantings.push(planting);
-    }
-    return history;
-  },
+  (plantings) => groupByVariety(plantings),
   { memoize: lruMemoize },
 );

@@ -36,17 +36,3 @@ export function createCollectionReducer<Name extends CollectionName>(name: Name)
     return changed;
   };
 }
-
-export function listLiveRecords<Item extends { deleted: boolean }>(
-  collection: ReadonlyMap<string, Item>,
-): Item[] {
-  return [...collection.values()].filter((record) => !record.deleted);
-}
-
-export function findLiveRecord<Item extends { deleted: boolean }>(
-  collection: ReadonlyMap<string, Item>,
-  id: string,
-): Item | undefined {
-  const record = collection.get(id);
-  return record?.deleted === false ? record : undefined;
-}

@@ -1,8 +1,8 @@
 import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 import isDeepEqual from "fast-deep-equal";
 
+import { groupByVariety } from "@/domain/collections/groupBy";
 import type { Planting, SeedLot } from "@/domain/plantings/planting";
-import { groupByVariety } from "@/domain/seeds/groupByVariety";
 import { calculateLotBalances, type LotBalance, toSeedLot } from "@/domain/seeds/lotBalances";
 import type { SeedSource } from "@/domain/seeds/seedSource";
 import { getSeedUse, isSeedTaken, type SeedUse } from "@/domain/seeds/seedUse";

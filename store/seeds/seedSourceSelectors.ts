@@ -1,10 +1,10 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
-import { groupByVariety } from "@/domain/seeds/groupByVariety";
+import { groupByVariety } from "@/domain/collections/groupBy";
+import { findLiveRecord, listLiveRecords } from "@/domain/records/record";
 import { calculateSeedPrices } from "@/domain/seeds/seedPrices";
 import { searchSeedSources } from "@/domain/seeds/seedSearch";
 import type { SeedSource } from "@/domain/seeds/seedSource";
-import { findLiveRecord, listLiveRecords } from "@/store/records/collectionReducer";
 import type { RootState } from "@/store/storeTypes";
 import { selectVarietiesById } from "@/store/varieties/varietySelectors";
 

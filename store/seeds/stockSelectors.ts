@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
-import { groupByVariety } from "@/domain/seeds/groupByVariety";
+import { groupByVariety } from "@/domain/collections/groupBy";
 import type { LotBalance } from "@/domain/seeds/lotBalances";
 import { getDemandDate, getPlantingDemand, isSeedTaken } from "@/domain/seeds/seedUse";
 import { createShoppingList } from "@/domain/seeds/shoppingList";

@@ -10,6 +10,10 @@ export function selectSettings(state: RootState): Settings {
   return state.settings;
 }
 
+export function selectFirstWeekday(state: RootState): number {
+  return state.settings.firstWeekday;
+}
+
 export function selectTrayAreaRatio(state: RootState): number {
   return getTrayAreaRatio(state.settings.traySize);
 }
@@ -17,7 +21,7 @@ export function selectTrayAreaRatio(state: RootState): number {
 export const selectFormatters = createSelector(
   [
     (state: RootState) => state.settings.weightUnit,
-    (state: RootState) => state.settings.firstWeekday,
+    selectFirstWeekday,
     (_state: RootState, locale: DeviceLocale) => locale,
   ],
   (weightUnit, firstWeekday, locale) => createFormatters({ ...locale, weightUnit, firstWeekday }),

@@ -1,16 +1,18 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
+import { memoize } from "@/domain/collections/memoize";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import type { Planting } from "@/domain/plantings/planting";
 import { calculateMeasuredYield } from "@/domain/plantings/yieldStatistics";
+import { findLiveRecord } from "@/domain/records/record";
 import { hasOutdatedAllocations } from "@/domain/sowingPlan/allocations";
-import { createCrop, type Crop } from "@/domain/sowingPlan/crop";
+import { createCrop } from "@/domain/sowingPlan/crop";
 import { createDraftPlantings, listCropsWithoutYield, listPlanWeeks } from "@/domain/sowingPlan/planWeek";
 import { calculateSeedGrams, isShortfall, type Requirement } from "@/domain/sowingPlan/requirement";
 import { createSowingPlan, PLAN_WEEK_COUNT, type PlanInput } from "@/domain/sowingPlan/sowingPlan";
-import { findSpareCover, isUnsown, listSurpluses } from "@/domain/sowingPlan/spareTrays";
+import { listMatchingSpareStocks, isUnsown, listSurpluses } from "@/domain/sowingPlan/spareTrays";
 import { groupReleases } from "@/domain/sowingPlan/stock";
 import { selectToday } from "@/store/clock/todaySlice";
 import {
@@ -18,7 +20,6 @@ import {
   selectHistoryByVarietyId,
   selectOpenPlantings,
 } from "@/store/plantings/plantingSelectors";
-import { findLiveRecord } from "@/store/records/collectionReducer";
 import { selectTrayAreaRatio } from "@/store/settings/settingsSelectors";
 import type { RootState } from "@/store/storeTypes";
 import { selectVarietiesById } from "@/store/varieties/varietySelectors";
@@ -38,11 +39,8 @@ export const selectCropGetter = createSelector(
     selectPartlyCutPlantings,
     selectTrayAreaRatio,
   ],
-  (varietiesById, preferences, history, partlyCutPlantings, trayAreaRatio): PlanInput["getCrop"] => {
-    const crops = new Map<string, Crop>();
-    return (varietyId) => {
-      const cachedCrop = crops.get(varietyId);
-      if (cachedCrop !== undefined) return cachedCrop;
+  (varietiesById, preferences, history, partlyCutPlantings, trayAreaRatio): PlanInput["getCrop"] =>
+    memoize((varietyId: string) => {
       const variety = varietiesById.get(varietyId);
       if (variety === undefined) return undefined;
       const measuredYield = calculateMeasuredYield(
@@ -50,11 +48,8 @@ export const selectCropGetter = createSelector(
           .filter((planting) => planting.varietyId === varietyId)
           .concat(history.get(varietyId) ?? []),
       );
-      const crop = createCrop(variety, findLiveRecord(preferences, varietyId), measuredYield, trayAreaRatio);
-      crops.set(varietyId, crop);
-      return crop;
-    };
-  },
+      return createCrop(variety, findLiveRecord(preferences, varietyId), measuredYield, trayAreaRatio);
+    }),
   { memoize: lruMemoize },
 );
 
@@ -128,7 +123,7 @@ export function selectAllPlanDrafts(state: RootState): Planting[] {
 }
 
 export function selectSpareTrayCount(state: RootState, requirement: Requirement): number {
-  return sumBy(findSpareCover(requirement, selectSowingPlan(state)), (stock) => stock.trayCount);
+  return sumBy(listMatchingSpareStocks(requirement, selectSowingPlan(state)), (stock) => stock.trayCount);
 }
 
 /** The trays that the plan still has to create for the seven days from today. */

@@ -1,7 +1,7 @@
 import { reallocate } from "@/domain/sowingPlan/allocations";
 import type { Crop } from "@/domain/sowingPlan/crop";
 import { acceptPlanWeek } from "@/domain/sowingPlan/planWeek";
-import { findSpareCover, removeSpareTrays } from "@/domain/sowingPlan/spareTrays";
+import { listMatchingSpareStocks, removeSpareTrays } from "@/domain/sowingPlan/spareTrays";
 import { type ChangeReceipt, saveRecords } from "@/store/records/recordThunks";
 import { selectDefaultSeedLot } from "@/store/seeds/seedLotSelectors";
 import {
@@ -43,7 +43,7 @@ export function allocateSpareTrays(requirementId: string): AppThunk<ChangeReceip
     const plan = selectSowingPlan(getState());
     const reallocations = plan.requirements
       .filter((requirement) => requirement.id === requirementId)
-      .map((requirement) => ({ requirement, addedSupplies: findSpareCover(requirement, plan) }));
+      .map((requirement) => ({ requirement, addedSupplies: listMatchingSpareStocks(requirement, plan) }));
     return dispatch(saveRecords(reallocate(reallocations, selectPlanInput(getState()))));
   };
 }

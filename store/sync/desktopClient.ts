@@ -10,6 +10,7 @@ import {
   syncReplySchema,
   type SyncRequest,
 } from "@/domain/sync/wireFormat";
+import { parseJson } from "@/domain/text/parseJson";
 import type { Network } from "@/services/AppServices";
 import { DeadlineExceededError, fetchWithDeadline, type TextResponse } from "@/services/fetchWithDeadline";
 import { SyncError, type SyncFailure } from "@/store/sync/syncFailure";
@@ -44,12 +45,8 @@ async function fetchWithRetries(network: Network, url: string, init: RequestInit
 }
 
 function parseReply<Reply>(text: string, { path, replySchema }: Call<Reply>): Reply {
-  let body: unknown;
-  try {
-    body = JSON.parse(text);
-  } catch {
-    throw new SyncError("invalidReply", `The reply to POST ${path} is not JSON`);
-  }
+  const body = parseJson(text);
+  if (body === undefined) throw new SyncError("invalidReply", `The reply to POST ${path} is not JSON`);
   const result = replySchema.safeParse(body);
   if (result.success) return result.data;
   const errorText = describeInvalidField(result.error);

@@ -1,3 +1,4 @@
+import { compareInstants } from "@/domain/dates/compareInstants";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { isNewerRecord } from "@/domain/records/record";
 import type { Exchange } from "@/domain/sync/phoneMerge";
@@ -46,7 +47,7 @@ export async function exchangeChanges(options: ExchangeOptions): Promise<Exchang
       changes: batch.map((change) => convertChangeToWire(change, today)),
     });
     if (reply.needsFullSync) throw new FullSyncRequiredError(`needsFullSync is true for since ${since}`);
-    if (reply.hasMore && since !== null && Date.parse(reply.serverTime) <= Date.parse(since)) {
+    if (reply.hasMore && since !== null && compareInstants(reply.serverTime, since) <= 0) {
       throw new SyncError("invalidReply", `hasMore is true, but serverTime is not after since (${since})`);
     }
     for (const change of batch) {

@@ -37,7 +37,7 @@ function applyExchange(exchange: Exchange): AppThunk<SyncSummary> {
       replacedVersions,
       receivedEntryIds,
       unsentChanges,
-      settledKeys,
+      syncedKeys,
       hasSkippedRecord,
     } = mergeExchange(state, exchange, {
       varietiesById: selectVarietiesById(state),
@@ -59,7 +59,7 @@ function applyExchange(exchange: Exchange): AppThunk<SyncSummary> {
           replacedVersions,
           unsentChanges,
         },
-        removeIds: { unsentChanges: settledKeys },
+        removeIds: { unsentChanges: syncedKeys },
         sync: {
           since,
           lastSyncAt: clock.getNow().toISOString(),

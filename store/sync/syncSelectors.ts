@@ -1,5 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { compareInstants } from "@/domain/dates/compareInstants";
 import type { ReplacedVersion } from "@/domain/sync/syncState";
 import type { RootState } from "@/store/storeTypes";
 
@@ -7,9 +8,7 @@ import type { RootState } from "@/store/storeTypes";
 export const selectReplacedVersions = createSelector(
   [(state: RootState) => state.replacedVersions],
   (versions): ReplacedVersion[] =>
-    [...versions.values()].sort(
-      (first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt),
-    ),
+    [...versions.values()].sort((first, second) => compareInstants(first.updatedAt, second.updatedAt)),
 );
 
 export function selectIsRecordDeleted(state: RootState, { change }: ReplacedVersion): boolean {

@@ -26,7 +26,7 @@ function selectGroupPlantings(state: RootState, group: TrayGroup): readonly Plan
 }
 
 // The default memoizer would retain the result of every query.
-const keepRecentResults = {
+const BOUNDED_CACHE_OPTIONS = {
   memoize: lruMemoize,
   memoizeOptions: { maxSize: TRAY_GROUPS.length },
   argsMemoize: lruMemoize,
@@ -35,7 +35,7 @@ const keepRecentResults = {
 export const selectTrayList = createSelector(
   [selectGroupPlantings, (_state: RootState, _group: TrayGroup, query: string) => query],
   searchPlantings,
-  keepRecentResults,
+  BOUNDED_CACHE_OPTIONS,
 );
 
 /** Returns the first group in which `query` matches a planting. */

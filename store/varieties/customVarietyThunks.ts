@@ -1,7 +1,7 @@
 import { listChangedTimingFields } from "@/domain/newPlanting/preferenceChanges";
+import { findLiveRecord, listLiveRecords } from "@/domain/records/record";
 import type { Variety } from "@/domain/varieties/variety";
 import type { VarietyPreference } from "@/domain/varieties/varietyPreference";
-import { findLiveRecord, listLiveRecords } from "@/store/records/collectionReducer";
 import { type ChangeReceipt, saveRecords } from "@/store/records/recordThunks";
 import type { AppThunk, RootState } from "@/store/storeTypes";
 import { selectVarietyById, selectVarietyPreference } from "@/store/varieties/varietySelectors";

@@ -1,9 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { findLiveRecord, listLiveRecords } from "@/domain/records/record";
 import { BUNDLED_VARIETIES } from "@/domain/varieties/bundledVarieties";
 import { DEFAULT_ILLUSTRATION, type Illustration, type Variety } from "@/domain/varieties/variety";
 import type { VarietyPreference } from "@/domain/varieties/varietyPreference";
-import { findLiveRecord, listLiveRecords } from "@/store/records/collectionReducer";
 import type { RootState } from "@/store/storeTypes";
 
 /** The bundled and the custom varieties, in no particular order. */

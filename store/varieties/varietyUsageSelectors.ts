@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { listLiveRecords } from "@/domain/records/record";
 import { selectAllPlantings } from "@/store/plantings/plantingSelectors";
-import { listLiveRecords } from "@/store/records/collectionReducer";
 import type { RootState } from "@/store/storeTypes";
 
 export interface DeletionBlocker {

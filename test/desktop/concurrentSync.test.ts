@@ -1,4 +1,5 @@
 import { listReplacedPlantings } from "@/desktop/storage/records";
+import { MS_PER_HOUR } from "@/domain/dates/localDate";
 import { saveRecords } from "@/store/records/recordThunks";
 import { BATCH_SIZE } from "@/store/sync/exchangeChanges";
 import { pairDesktop } from "@/store/sync/pairing";
@@ -6,8 +7,6 @@ import { syncNow } from "@/store/sync/syncNow";
 import { createTestCompanion } from "@/test/desktop/testCompanion";
 import { buildPlanting } from "@/test/support/builders";
 import { createTestStore } from "@/test/support/createTestStore";
-
-const HOUR_MS = 3_600_000;
 
 /** Returns a phone that has not received the harvest that was entered on the companion's page. */
 async function enterDesktopHarvest() {
@@ -21,7 +20,7 @@ async function enterDesktopHarvest() {
   await sync();
   const submit = await companion.openForm("/planting/outcome?id=planting-1&kind=harvest");
   await submit({ trayCount: "1" });
-  services.clock.advance(HOUR_MS);
+  services.clock.advance(MS_PER_HOUR);
 
   function editPlanting(fields) {
     store.dispatch(

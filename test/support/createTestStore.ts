@@ -27,3 +27,10 @@ export async function createTestStore(options: TestOptions = {}) {
   await store.dispatch(loadStoredData());
   return { store, services };
 }
+
+/** Returns the store that a restart would load from the storage of `services`, which stays unchanged. */
+export async function reopenStore(services: FakeServices) {
+  const copy = createFakeServices({ now: TEST_NOW });
+  copy.storage.entries = new Map(services.storage.entries);
+  return (await createTestStore({ services: copy })).store;
+}

@@ -25,7 +25,7 @@ import {
 import { type PageResponse, renderPage } from "@/desktop/page/parts/layout";
 import { listRecordableKinds } from "@/desktop/page/plantings/outcomePage";
 import { renderCheckbox } from "@/desktop/page/plantings/stepActions";
-import { describeOutcome, describeTrays, renderStageTag } from "@/desktop/page/plantings/summary";
+import { describeOutcome, renderStageTag } from "@/desktop/page/plantings/summary";
 import { renderDeleteButton } from "@/desktop/page/recordActions";
 import { countRemainingTrays, getYieldGrams, isFinished } from "@/domain/plantings/harvests";
 import { canRemoveOutcome, getOutcomeKind, listOutcomes, type Outcome } from "@/domain/plantings/outcomes";
@@ -33,6 +33,7 @@ import { listTimelineEntries, type TimelineEntry } from "@/domain/plantings/over
 import { getTotalSeedGrams, type Planting } from "@/domain/plantings/planting";
 import { canShiftOpenEvents } from "@/domain/plantings/scheduleEdits";
 import { i18n } from "@/i18n/i18n";
+import { describeTrays } from "@/i18n/trayText";
 
 const t = i18n.getFixedT(null, "plantings");
 

@@ -13,7 +13,7 @@ import {
   renderSearchForm,
 } from "@/desktop/page/parts/elements";
 import { type PageResponse, renderPage } from "@/desktop/page/parts/layout";
-import { describeTrays, renderStageTag } from "@/desktop/page/plantings/summary";
+import { renderStageTag } from "@/desktop/page/plantings/summary";
 import { listPlantings } from "@/desktop/storage/records";
 import { getYieldGrams, isFinished } from "@/domain/plantings/harvests";
 import { getFinishDate } from "@/domain/plantings/outcomes";
@@ -29,6 +29,7 @@ import {
   type TrayGroup,
 } from "@/domain/trays/trayGroups";
 import { i18n } from "@/i18n/i18n";
+import { describeTrays } from "@/i18n/trayText";
 
 const OPEN_COLUMNS = ["variety", "stage", "plantDate", "harvest", "progress"] as const;
 const FINISHED_COLUMNS = ["variety", "stage", "plantDate", "finished", "yield"] as const;

@@ -4,7 +4,6 @@ import { renderMissingPage } from "@/desktop/page/messagePages";
 import { buildUrl, findRequestedPlanting, getViewContext } from "@/desktop/page/pageContext";
 import type { Field } from "@/desktop/page/parts/fields";
 import { type PageResponse, redirectWithNotice } from "@/desktop/page/parts/layout";
-import { describeTrays } from "@/desktop/page/plantings/summary";
 import { findPlanting, saveChange } from "@/desktop/storage/records";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { WeightUnit } from "@/domain/numbers/weight";
@@ -27,6 +26,7 @@ import {
 } from "@/domain/plantings/outcomes";
 import { LOSS_REASONS, type Planting } from "@/domain/plantings/planting";
 import { i18n } from "@/i18n/i18n";
+import { describeTrays } from "@/i18n/trayText";
 
 const t = i18n.getFixedT(null, "plantings");
 

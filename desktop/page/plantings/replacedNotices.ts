@@ -9,12 +9,13 @@ import {
   renderPostButton,
 } from "@/desktop/page/parts/elements";
 import { renderIcon } from "@/desktop/page/parts/icons";
-import { describeOutcome, describeTrays } from "@/desktop/page/plantings/summary";
+import { describeOutcome } from "@/desktop/page/plantings/summary";
 import { listReplacedPlantings, type ReplacedPlanting } from "@/desktop/storage/records";
 import { listOutcomes } from "@/domain/plantings/outcomes";
 import { reapplyPlanting } from "@/domain/sync/replacedVersions";
 import type { Formatters } from "@/i18n/formatters";
 import { i18n } from "@/i18n/i18n";
+import { describeTrays } from "@/i18n/trayText";
 
 /** The notices are a queue: resolving one reveals the next. */
 const VISIBLE_COUNT = 3;

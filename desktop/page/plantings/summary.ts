@@ -7,10 +7,6 @@ import { getStage, isOverdue } from "@/domain/plantings/status";
 import type { Formatters } from "@/i18n/formatters";
 import { i18n } from "@/i18n/i18n";
 
-export function describeTrays({ trayCount, trayLabel }: Planting): string {
-  return [i18n.t("steps:trayCount", { count: trayCount }), trayLabel].filter(Boolean).join(" · ");
-}
-
 export function describeOutcome(outcome: Outcome, formatters: Formatters): { title: string; detail: string } {
   const name = i18n.t(`plantings:outcome.${getOutcomeKind(outcome)}.name`);
   let result: string = i18n.t("plantings:outcome.unweighed");

@@ -1,6 +1,7 @@
+import { isDeepStrictEqual } from "node:util";
+
 import * as fc from "fast-check";
 
-import { createFakeServices } from "@/dev/fakes/createFakeServices";
 import { createFarmRecords } from "@/dev/scenarios/farmScenario";
 import { USER_COLLECTION_NAMES } from "@/domain/records/collections";
 import { readBackup, shareBackup } from "@/store/backup/backupThunks";
@@ -11,7 +12,7 @@ import { dataChanged } from "@/store/records/recordActions";
 import { settingsChanged } from "@/store/settings/settingsSlice";
 import { plantingArbitrary } from "@/test/support/arbitraries";
 import { buildCustomVariety, buildPlanting } from "@/test/support/builders";
-import { createTestStore } from "@/test/support/createTestStore";
+import { createTestStore, reopenStore } from "@/test/support/createTestStore";
 import { createSyncedPhone, getDesktopPlanting } from "@/test/support/syncFixtures";
 
 const EARLIER = "2026-08-01T00:00:00.000Z";
@@ -189,6 +190,7 @@ describe("restoring a newer and an unknown planting", () => {
 
   test("an interruption at any write leaves the old data or the new", async () => {
     const backup = await createBackup(BACKUP_OPTIONS);
+    const outcomes = new Set();
     let isStored = false;
     for (let keyCount = 0; !isStored; keyCount += 1) {
       const { store, services } = await createTestStore(LOCAL_OPTIONS);
@@ -197,11 +199,12 @@ describe("restoring a newer and an unknown planting", () => {
       restore(store, backup);
       isStored = await store.dispatch(flushStorage());
 
-      const reopenedServices = createFakeServices();
-      reopenedServices.storage.entries = new Map(services.storage.entries);
-      const reopened = await createTestStore({ services: reopenedServices });
-      expect([initialData, getData(store)]).toContainEqual(getData(reopened.store));
+      const reopenedData = getData(await reopenStore(services));
+      const isRestored = !isDeepStrictEqual(reopenedData, initialData);
+      outcomes.add(isRestored);
+      expect(reopenedData).toEqual(isRestored || isStored ? getData(store) : initialData);
     }
+    expect([...outcomes]).toEqual([false, true]);
   });
 });
 

@@ -9,7 +9,7 @@ import { saveRecords } from "@/store/records/recordThunks";
 import { settingsChanged } from "@/store/settings/settingsSlice";
 import { plantingArbitrary } from "@/test/support/arbitraries";
 import { buildPlanting, TEST_NOW } from "@/test/support/builders";
-import { createTestStore, prepareServices } from "@/test/support/createTestStore";
+import { createTestStore, prepareServices, reopenStore } from "@/test/support/createTestStore";
 
 const BUCKET_KEY = getBucketKey("plantings", "planting-1");
 
@@ -17,12 +17,6 @@ const buildPlantings = (trayCount) =>
   ["planting-1", "planting-2", "planting-3"].map((id) => buildPlanting({ id, trayCount }));
 const listTrayCounts = (store) =>
   [...store.getState().plantings.values()].map((planting) => planting.trayCount);
-
-async function reopenStore(services) {
-  const copy = createFakeServices({ now: TEST_NOW });
-  copy.storage.entries = new Map(services.storage.entries);
-  return (await createTestStore({ services: copy })).store;
-}
 
 test("loads exactly what was saved", async () => {
   await fc.assert(

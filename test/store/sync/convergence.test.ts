@@ -1,13 +1,13 @@
 import * as fc from "fast-check";
 
 import { createMemoryDesktop } from "@/dev/sync/memoryDesktop";
+import { MS_PER_HOUR } from "@/domain/dates/localDate";
 import type { Planting } from "@/domain/plantings/planting";
 import { getNextUpdatedAt } from "@/domain/records/record";
 import { saveRecords } from "@/store/records/recordThunks";
 import { buildPlanting, TEST_NOW } from "@/test/support/builders";
 import { buildWireChange, createPairedPhone, getDesktopPlanting } from "@/test/support/syncFixtures";
 
-const HOUR_MS = 3_600_000;
 const DESKTOP_INDEX = 2;
 
 const editArbitrary = fc.record({
@@ -22,13 +22,13 @@ const stepArbitrary = fc.oneof(
     isReplyLost: fc.boolean(),
     concurrentEdit: fc.option(editArbitrary, { freq: 2 }),
   }),
-  fc.record({ elapsedMs: fc.constantFrom(1, 1000, HOUR_MS) }),
+  fc.record({ elapsedMs: fc.constantFrom(1, 1000, MS_PER_HOUR) }),
 );
 const clockOffsetsArbitrary = fc.tuple(
-  ...Array.from({ length: 3 }, () => fc.constantFrom(-HOUR_MS, 0, HOUR_MS)),
+  ...Array.from({ length: 3 }, () => fc.constantFrom(-MS_PER_HOUR, 0, MS_PER_HOUR)),
 );
 
-async function createFarm(clockOffsets: number[]) {
+async function createDevices(clockOffsets: number[]) {
   const startTimes = clockOffsets.map((offsetMs) => new Date(TEST_NOW.getTime() + offsetMs));
   let desktopNow = startTimes[DESKTOP_INDEX];
   const desktop = createMemoryDesktop({ getNow: () => desktopNow });
@@ -71,7 +71,7 @@ test("two phones and a desktop converge on the newest version of every record", 
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 40, size: "max" });
   await fc.assert(
     fc.asyncProperty(clockOffsetsArbitrary, stepsArbitrary, async (clockOffsets, steps) => {
-      const { desktop, phones, versions, applyEdit, advanceClocks } = await createFarm(clockOffsets);
+      const { desktop, phones, versions, applyEdit, advanceClocks } = await createDevices(clockOffsets);
       for (const step of steps) {
         if ("edit" in step) applyEdit(step.edit);
         else if ("elapsedMs" in step) advanceClocks(step.elapsedMs);
