@@ -20,7 +20,7 @@ export default defineConfig({
     ...contextOptions,
     contextOptions: { reducedMotion },
     // Workers read this file again after the global setup has set the variable.
-    baseURL: process.env.PREVIEW_URL as string | undefined,
+    baseURL: process.env.PREVIEW_URL,
     launchOptions: createLaunchOptions(),
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
