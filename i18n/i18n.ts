@@ -74,3 +74,8 @@ void i18n.init({
   // Views render strings as text, and the HTML builders escape whole strings.
   interpolation: { escapeValue: false },
 });
+
+/** Makes `{{count, number}}` use the separators of the device's region, as weights and prices do. */
+export function setNumberFormatter(formatNumber: (value: number) => string): void {
+  i18n.services.formatter?.add("number", (value: number) => formatNumber(value));
+}

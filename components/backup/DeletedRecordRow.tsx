@@ -7,6 +7,7 @@ import { ListRow } from "@/components/common/ListRow";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import type { RestoreEntry } from "@/domain/backup/restorePlan";
 import type { UserRecord } from "@/domain/records/collections";
+import { joinDetails } from "@/i18n/joinDetails";
 
 function getRecordName(record: UserRecord): string | undefined {
   if ("varietySnapshot" in record) return record.varietySnapshot.name;
@@ -36,7 +37,7 @@ export function DeletedRecordRow({
     <Card padding="rows" className="mt-2">
       <ListRow
         title={name}
-        subtitle={details.filter(Boolean).join(" · ")}
+        subtitle={joinDetails(details)}
         trailing={
           <Checkbox label={t("preview.bringBack", { name })} isChecked={isChecked} onChange={onToggle} />
         }

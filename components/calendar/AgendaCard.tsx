@@ -5,6 +5,7 @@ import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { Icon } from "@/components/common/Icon";
 import { useAppearance } from "@/components/theme/useAppearance";
+import { DETAIL_SEPARATOR, joinDetails } from "@/i18n/joinDetails";
 
 interface AgendaCardProps {
   title: string;
@@ -37,7 +38,7 @@ export function AgendaCard({
   onPress,
 }: AgendaCardProps): ReactElement {
   const { isLargeText } = useAppearance();
-  const detailText = details.filter((detail) => detail !== "").join(" · ");
+  const detailText = joinDetails(details);
   return (
     <Card padding="none" className="flex-row items-center pr-1.5">
       <Pressable
@@ -62,7 +63,8 @@ export function AgendaCard({
                   {warning}
                 </AppText>
               )}
-              {warning !== undefined && detailText !== "" ? ` · ${detailText}` : detailText}
+              {warning !== undefined && detailText !== "" && DETAIL_SEPARATOR}
+              {detailText}
             </AppText>
           )}
         </View>

@@ -8,20 +8,18 @@ interface CheckboxProps {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function Checkbox({ label, isChecked, onChange, isDisabled = false }: CheckboxProps): ReactElement {
+export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactElement {
   return (
     <Pressable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={() => {
         onChange(!isChecked);
       }}
-      className={`h-11 w-11 items-center justify-center active:opacity-60 ${isDisabled ? "opacity-40" : ""}`}
+      className="h-11 w-11 items-center justify-center active:opacity-60"
     >
       <View
         className={`h-[30px] w-[30px] items-center justify-center rounded-full border-2 border-accent ${isChecked ? "bg-accent" : "bg-transparent"}`}

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
-import { Icon, type IconName } from "@/components/common/Icon";
 
 interface ChipProps {
   label: string;
@@ -11,7 +10,6 @@ interface ChipProps {
   isSelected?: boolean;
   /** Defaults to "checkbox" with `isSelected`, otherwise to "button". Pass "radio" for one choice of several. */
   role?: "button" | "checkbox" | "radio";
-  icon?: IconName;
   /** Replaces `label` as the accessible name. */
   accessibilityLabel?: string;
 }
@@ -21,7 +19,6 @@ export function Chip({
   onPress,
   isSelected,
   role = isSelected === undefined ? "button" : "checkbox",
-  icon,
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const color = isSelected ? "onButton" : "text";
@@ -34,9 +31,8 @@ export function Chip({
       className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-60"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-3xl border px-3.5 py-1 ${isSelected ? "border-button bg-button" : "border-control-border bg-surface-muted"}`}
+        className={`min-h-9 flex-row items-center justify-center rounded-3xl border px-3.5 py-1 ${isSelected ? "border-button bg-button" : "border-control-border bg-surface-muted"}`}
       >
-        {icon && <Icon name={icon} size={16} color={color} />}
         <AppText variant="caption" weight="semibold" color={color} className="shrink">
           {label}
         </AppText>

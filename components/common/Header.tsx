@@ -10,25 +10,14 @@ interface HeaderProps {
   title?: string;
   /** Usually an IconButton. */
   action?: ReactNode;
-  /** Defaults to the navigator's back action. */
-  onBack?: () => void;
 }
 
-export function Header({ title, action, onBack }: HeaderProps): ReactElement {
+export function Header({ title, action }: HeaderProps): ReactElement {
   const { t } = useTranslation("common");
   const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-2 px-5 py-2">
-      <IconButton
-        icon="chevron-left"
-        label={t("back")}
-        onPress={
-          onBack ??
-          (() => {
-            navigation.goBack();
-          })
-        }
-      />
+      <IconButton icon="chevron-left" label={t("back")} onPress={() => navigation.goBack()} />
       <View className="flex-1">
         {title ? (
           <AppText variant="title" weight="semibold" isHeading className="text-center">

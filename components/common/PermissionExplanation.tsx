@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { Banner } from "@/components/common/Banner";
-import { Button, type ButtonAction, type ButtonProps } from "@/components/common/Button";
+import { Button, type ButtonProps } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { EmptyState } from "@/components/common/EmptyState";
 import type { IconName } from "@/components/common/Icon";
@@ -17,9 +17,8 @@ interface PermissionExplanationProps {
   message?: string;
   reasons: readonly { icon: IconName; title: string; subtitle?: string; tone?: Tone }[];
   privacyNote: string;
-  /** Omit both actions to pin your own buttons in a footer. */
+  /** Omit it to pin your own buttons in a footer. */
   allowAction?: ButtonProps;
-  declineAction?: ButtonAction;
 }
 
 /** The explanation before a system permission prompt. Put it in a Screen or a Sheet. */
@@ -27,7 +26,6 @@ export function PermissionExplanation({
   reasons,
   privacyNote,
   allowAction,
-  declineAction,
   ...introductionProps
 }: PermissionExplanationProps): ReactElement {
   return (
@@ -40,7 +38,6 @@ export function PermissionExplanation({
       </Card>
       <Banner icon="shield-check-outline" message={privacyNote} />
       {allowAction && <Button {...allowAction} />}
-      {declineAction && <Button variant="text" {...declineAction} />}
     </View>
   );
 }

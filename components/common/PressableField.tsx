@@ -13,7 +13,6 @@ interface PressableFieldProps extends FieldProps {
   /** Drawn before the text, such as a variety's picture. */
   leading?: ReactNode;
   icon?: IconName;
-  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -23,7 +22,6 @@ export function PressableField({
   placeholder,
   leading,
   icon = "menu-down",
-  isDisabled = false,
   onPress,
   ...fieldProps
 }: PressableFieldProps): ReactElement {
@@ -34,9 +32,8 @@ export function PressableField({
       <Pressable
         role="button"
         aria-label={t("fieldValue", { label: fieldProps.label, value: text })}
-        disabled={isDisabled}
         onPress={onPress}
-        className={`gap-3 px-4 py-1.5 active:opacity-70 ${getPillClass({ hasError: Boolean(fieldProps.error) })} ${isDisabled ? "opacity-40" : ""}`}
+        className={`gap-3 px-4 py-1.5 active:opacity-70 ${getPillClass({ hasError: Boolean(fieldProps.error) })}`}
       >
         {leading}
         <AppText color={value === null ? "textMuted" : "text"} className="flex-1">

@@ -16,8 +16,6 @@ const STROKE_WIDTH = 4;
 interface ProgressRingProps extends Omit<ProgressProps, "accessibilityLabel"> {
   /** A few characters drawn inside, such as "Day 8". */
   label: string;
-  /** Defaults to `label`. */
-  accessibilityLabel?: string;
   /** Diameter before text scaling. */
   size?: number;
 }
@@ -25,7 +23,6 @@ interface ProgressRingProps extends Omit<ProgressProps, "accessibilityLabel"> {
 export function ProgressRing({
   progress,
   label,
-  accessibilityLabel = label,
   tone = "accent",
   size = 54,
 }: ProgressRingProps): ReactElement {
@@ -37,7 +34,7 @@ export function ProgressRing({
   const circumference = 2 * Math.PI * radius;
   const circleProps = { cx: center, cy: center, r: radius, strokeWidth: STROKE_WIDTH, fill: "none" };
   return (
-    <View {...getProgressAccessibilityProps(progress, accessibilityLabel)}>
+    <View {...getProgressAccessibilityProps(progress, label)}>
       <Svg width={diameter} height={diameter}>
         <Circle {...circleProps} stroke={muted} />
         {progress > 0 && (

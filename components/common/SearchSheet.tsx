@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ButtonProps } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
 import { SearchField } from "@/components/common/SearchField";
+import { SearchResultList } from "@/components/common/SearchResultList";
 import { Sheet, type SheetProps } from "@/components/common/Sheet";
 
 interface SearchListProps<Item> {
@@ -32,12 +32,11 @@ function SearchList<Item>({
   return (
     <>
       <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
-      <FlashList
+      <SearchResultList
+        searchKey={query}
         data={searchItems(query)}
         keyExtractor={getItemKey}
         renderItem={({ item }) => renderItem(item)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon="magnify"
@@ -56,11 +55,10 @@ export function SearchSheet<Item>({
   isOpen,
   title,
   onClose,
-  footer,
   ...listProps
-}: SearchListProps<Item> & Omit<SheetProps, "children" | "isFullHeight">): ReactElement {
+}: SearchListProps<Item> & Pick<SheetProps, "isOpen" | "title" | "onClose">): ReactElement {
   return (
-    <Sheet isFullHeight isOpen={isOpen} title={title} onClose={onClose} footer={footer}>
+    <Sheet isFullHeight isOpen={isOpen} title={title} onClose={onClose}>
       <SearchList {...listProps} />
     </Sheet>
   );

@@ -6,27 +6,20 @@ import { ROW_CLASS, RowContent, type RowContentProps } from "@/components/common
 interface SwitchRowProps extends Omit<RowContentProps, "value"> {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch, so the track is drawn: a native Switch would be a nested control. */
-export function SwitchRow({
-  isChecked,
-  onChange,
-  isDisabled = false,
-  ...contentProps
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ isChecked, onChange, ...contentProps }: SwitchRowProps): ReactElement {
   return (
     <Pressable
       role="switch"
       aria-label={contentProps.title}
       accessibilityHint={contentProps.subtitle}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={() => {
         onChange(!isChecked);
       }}
-      className={`active:opacity-60 ${ROW_CLASS} ${isDisabled ? "opacity-40" : ""}`}
+      className={`active:opacity-60 ${ROW_CLASS}`}
     >
       <RowContent {...contentProps} />
       <View

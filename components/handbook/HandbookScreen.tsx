@@ -1,5 +1,4 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,6 +9,7 @@ import { IconButton } from "@/components/common/IconButton";
 import { ListRow } from "@/components/common/ListRow";
 import { Screen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
+import { SearchResultList } from "@/components/common/SearchResultList";
 import { TabHeader } from "@/components/common/TabHeader";
 import { useAnnouncement } from "@/components/common/useAnnouncement";
 import { HandbookFilterChips } from "@/components/handbook/HandbookFilterChips";
@@ -37,7 +37,6 @@ export default function HandbookScreen(): ReactElement {
   const { t } = useTranslation("handbook");
   const navigation = useAppNavigation();
   const { isLargeText } = useAppearance();
-  const listRef = useRef<FlashListRef<Variety>>(null);
   const index = useAppSelector(selectVarietySearchIndex);
   const [searchText, setSearchText] = useState("");
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -53,10 +52,6 @@ export default function HandbookScreen(): ReactElement {
     ? t("list.matchCount", { count: varieties.length, totalCount: index.length })
     : t("list.caption", { count: index.length });
   useAnnouncement(isNarrowed ? caption : undefined);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filters, sort]);
 
   const listHeader = (
     <View className="gap-1.5 pb-2.5">
@@ -136,16 +131,13 @@ export default function HandbookScreen(): ReactElement {
           resultCount={varieties.length}
         />
       </View>
-      <FlashList
-        ref={listRef}
+      <SearchResultList
+        searchKey={JSON.stringify([query, filters, sort])}
         data={varieties}
         renderItem={renderVariety}
         keyExtractor={(variety) => variety.id}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={noMatch}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: 12 }}
       />
     </Screen>

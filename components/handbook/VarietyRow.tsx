@@ -12,6 +12,7 @@ import { useAppearance } from "@/components/theme/useAppearance";
 import { DifficultyTag } from "@/components/varieties/DifficultyTag";
 import { formatHarvestDayRange } from "@/domain/varieties/stageDurations";
 import type { Variety } from "@/domain/varieties/variety";
+import { joinDetails } from "@/i18n/joinDetails";
 
 export const VarietyRow = memo(function VarietyRow({ variety }: { variety: Variety }): ReactElement {
   const { t } = useTranslation(["handbook", "steps"]);
@@ -43,7 +44,7 @@ export const VarietyRow = memo(function VarietyRow({ variety }: { variety: Varie
           <AppText weight="semibold">{variety.name}</AppText>
           {captionParts.length > 0 && (
             <AppText variant="caption" color="textMuted">
-              {captionParts.join(" · ")}
+              {joinDetails(captionParts)}
             </AppText>
           )}
         </View>

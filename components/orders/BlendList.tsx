@@ -12,6 +12,7 @@ import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { ProductPicture } from "@/components/orders/ProductPicture";
 import type { Blend } from "@/domain/orders/blend";
+import { joinDetails } from "@/i18n/joinDetails";
 import { selectBlends } from "@/store/orders/orderSelectors";
 import { selectVarietiesById } from "@/store/varieties/varietySelectors";
 
@@ -30,7 +31,7 @@ function BlendCard({ blend }: { blend: Blend }): ReactElement {
     <Card padding="rows" className="mb-3">
       <ListRow
         title={blend.name}
-        subtitle={partTexts.join(" · ")}
+        subtitle={joinDetails(partTexts)}
         leading={<ProductPicture />}
         onPress={() => navigation.navigate("BlendEditor", { blendId: blend.id })}
       />

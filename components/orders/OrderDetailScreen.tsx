@@ -20,6 +20,7 @@ import { UpcomingDeliveries } from "@/components/orders/UpcomingDeliveries";
 import { useOrderText } from "@/components/orders/useOrderText";
 import { getOrderStatus } from "@/domain/orders/deliveries";
 import type { Order, OrderLine } from "@/domain/orders/order";
+import { joinDetails } from "@/i18n/joinDetails";
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectOrderById, selectProductName } from "@/store/orders/orderSelectors";
 
@@ -38,7 +39,7 @@ function OrderHero({ order }: { order: Order }): ReactElement {
       <AppText variant="display" color="onHero" isHeading>
         {order.customerName}
       </AppText>
-      <AppText color="onHero">{facts.filter(Boolean).join(" · ")}</AppText>
+      <AppText color="onHero">{joinDetails(facts)}</AppText>
       {order.notes !== "" && (
         <AppText variant="caption" color="onHero">
           {order.notes}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { EmptyState } from "@/components/common/EmptyState";
 import { SearchField } from "@/components/common/SearchField";
+import { SearchResultList } from "@/components/common/SearchResultList";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import { OrderCard } from "@/components/orders/OrderCard";
@@ -26,13 +26,10 @@ export function OrderList({ header }: { header: ReactElement }): ReactElement {
   const dueCount = useAppSelector(selectDeliveriesDueThisWeek);
 
   return (
-    <FlashList
+    <SearchResultList
       data={summaries}
       keyExtractor={(summary) => summary.order.id}
       renderItem={({ item }) => <OrderCard summary={item} />}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           {header}

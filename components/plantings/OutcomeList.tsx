@@ -8,6 +8,7 @@ import { useFormatters } from "@/components/hooks/useFormatters";
 import { STAGE_APPEARANCE } from "@/components/steps/stepAppearance";
 import { getOutcomeKind, isLoss, listOutcomes, type Outcome } from "@/domain/plantings/outcomes";
 import type { Planting } from "@/domain/plantings/planting";
+import { joinDetails } from "@/i18n/joinDetails";
 
 interface OutcomeListProps {
   planting: Planting;
@@ -33,7 +34,10 @@ export function OutcomeList({ planting, onOpen }: OutcomeListProps): ReactElemen
             key={outcome.id}
             {...STAGE_APPEARANCE[isLoss(outcome) ? "discarded" : "harvest"]}
             title={t(`outcome.${getOutcomeKind(outcome)}.name`)}
-            subtitle={`${t("steps:trayCount", { count: outcome.trayCount })} · ${formatDate(outcome.date)}`}
+            subtitle={joinDetails([
+              t("steps:trayCount", { count: outcome.trayCount }),
+              formatDate(outcome.date),
+            ])}
             value={formatResult(outcome)}
             onPress={() => {
               onOpen(outcome);

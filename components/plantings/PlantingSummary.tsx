@@ -8,6 +8,7 @@ import { VarietyThumbnail } from "@/components/illustrations/VarietyThumbnail";
 import { useAppearance } from "@/components/theme/useAppearance";
 import { countRemainingTrays } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
+import { joinDetails } from "@/i18n/joinDetails";
 import { selectIllustration } from "@/store/varieties/varietySelectors";
 
 interface PlantingSummaryProps {
@@ -38,7 +39,7 @@ export function PlantingSummary({
       <View className="flex-1">
         <AppText weight="semibold">{planting.varietySnapshot.name}</AppText>
         <AppText variant="caption" color="textMuted">
-          {trayLabel === "" ? trayText : `${trayText} · ${trayLabel}`}
+          {joinDetails([trayText, trayLabel])}
         </AppText>
         {children}
       </View>

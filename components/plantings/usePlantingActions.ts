@@ -45,7 +45,7 @@ export function usePlantingActions(
     return dispatch(editPlantings([plantingId], (current) => ({ ...current, deleted: true })));
   }
 
-  function leaveDeleted(
+  function closeAfterDeletion(
     receipt: ChangeReceipt,
     message = t("delete.deleted", { count: receipt.length }),
   ): void {
@@ -85,13 +85,13 @@ export function usePlantingActions(
       showUndoToast(t("menu.reopened"), dispatch(editPlantings([plantingId], reopenPlanting)));
     },
     skipOne: () => {
-      leaveDeleted(markDeleted(), t("menu.skipped"));
+      closeAfterDeletion(markDeleted(), t("menu.skipped"));
     },
     deleteOne: () => {
-      leaveDeleted(markDeleted());
+      closeAfterDeletion(markDeleted());
     },
     deleteSeries: () => {
-      leaveDeleted(dispatch(deleteSeriesFrom(plantingId)));
+      closeAfterDeletion(dispatch(deleteSeriesFrom(plantingId)));
     },
   };
 }

@@ -5,10 +5,11 @@ import { PressableField } from "@/components/common/PressableField";
 import { RadioRow } from "@/components/common/RadioRow";
 import { SearchSheet } from "@/components/common/SearchSheet";
 import { useAppSelector } from "@/components/hooks/useStore";
-import { joinDetails, useSeedText } from "@/components/seedSources/useSeedText";
+import { useSeedText } from "@/components/seedSources/useSeedText";
 import type { SeedLot } from "@/domain/plantings/planting";
 import { type LotBalance, toSeedLot } from "@/domain/seeds/lotBalances";
 import { searchLots } from "@/domain/seeds/seedSearch";
+import { joinDetails } from "@/i18n/joinDetails";
 import { selectVarietyLots } from "@/store/seeds/seedLotSelectors";
 
 interface SeedLotFieldProps {

@@ -21,9 +21,10 @@ import { PurchaseSheet } from "@/components/seedSources/PurchaseSheet";
 import { SeedHeading } from "@/components/seedSources/SeedHeading";
 import { StockSummary } from "@/components/seedSources/StockSummary";
 import { SupplierLink } from "@/components/seedSources/SupplierLink";
-import { joinDetails, useSeedText } from "@/components/seedSources/useSeedText";
+import { useSeedText } from "@/components/seedSources/useSeedText";
 import { partitionLots } from "@/domain/seeds/lotBalances";
 import type { SeedSource } from "@/domain/seeds/seedSource";
+import { joinDetails } from "@/i18n/joinDetails";
 import { selectSourceLots } from "@/store/seeds/seedLotSelectors";
 import { selectSeedSourceById } from "@/store/seeds/seedSourceSelectors";
 

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,6 +9,7 @@ import { Header } from "@/components/common/Header";
 import { ListRow } from "@/components/common/ListRow";
 import { Screen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
+import { SearchResultList } from "@/components/common/SearchResultList";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import type { ScreenProps } from "@/components/navigation/routes";
@@ -76,13 +76,10 @@ export default function SeedSourcesScreen({ navigation }: ScreenProps<"SeedSourc
   }
   return (
     <Screen header={<Header title={t("title")} />} footer={addButton} isScrollable={false}>
-      <FlashList
+      <SearchResultList
         data={sources}
         keyExtractor={(source) => source.id}
         renderItem={({ item }) => <SeedSourceCard source={item} />}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <SearchField label={t("list.search")} value={query} onChangeText={setQuery} />

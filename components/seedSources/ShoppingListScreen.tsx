@@ -13,10 +13,11 @@ import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import { ShoppingItemCard } from "@/components/seedSources/ShoppingItemCard";
-import { joinDetails, useSeedText } from "@/components/seedSources/useSeedText";
+import { useSeedText } from "@/components/seedSources/useSeedText";
 import { formatSection, useShareLines } from "@/components/seedSources/useShareLines";
 import type { ShoppingItem } from "@/domain/seeds/shoppingList";
 import { PLAN_WEEK_COUNT } from "@/domain/sowingPlan/sowingPlan";
+import { joinDetails } from "@/i18n/joinDetails";
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectShoppingList } from "@/store/seeds/stockSelectors";
 

@@ -9,10 +9,10 @@ import { useAppSelector } from "@/components/hooks/useStore";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { BundledSuppliers } from "@/components/seedSources/BundledSuppliers";
 import { SupplierLink } from "@/components/seedSources/SupplierLink";
-import { joinDetails } from "@/components/seedSources/useSeedText";
 import { useSourceSummary } from "@/components/seedSources/useSourceSummary";
 import { getRetailerSearchUrl } from "@/domain/seeds/seedListings";
 import type { SeedSource } from "@/domain/seeds/seedSource";
+import { joinDetails } from "@/i18n/joinDetails";
 import { selectVarietySeedSources } from "@/store/seeds/seedSourceSelectors";
 import { selectVarietyById } from "@/store/varieties/varietySelectors";
 

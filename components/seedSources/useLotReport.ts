@@ -2,11 +2,12 @@ import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppSelector } from "@/components/hooks/useStore";
-import { joinDetails, useSeedText } from "@/components/seedSources/useSeedText";
+import { useSeedText } from "@/components/seedSources/useSeedText";
 import { formatSection, useShareLines } from "@/components/seedSources/useShareLines";
 import type { Planting } from "@/domain/plantings/planting";
 import type { LotBalance } from "@/domain/seeds/lotBalances";
 import type { LotCustomer, LotTrace } from "@/domain/seeds/lotTrace";
+import { joinDetails } from "@/i18n/joinDetails";
 import { selectToday } from "@/store/clock/todaySlice";
 
 interface LotReport {

@@ -4,6 +4,7 @@ import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppSelector } from "@/components/hooks/useStore";
 import type { LotBalance } from "@/domain/seeds/lotBalances";
 import type { Purchase, SeedSource } from "@/domain/seeds/seedSource";
+import { joinDetails } from "@/i18n/joinDetails";
 import { selectVarietiesById } from "@/store/varieties/varietySelectors";
 
 interface SeedText {
@@ -13,10 +14,6 @@ interface SeedText {
   formatPurchase: (purchase: Purchase) => string;
   /** Undefined when the source has no price. */
   formatUnitPrice: (source: SeedSource) => string | undefined;
-}
-
-export function joinDetails(details: readonly (string | undefined)[]): string {
-  return details.filter((detail) => detail !== undefined && detail !== "").join(" · ");
 }
 
 export function useSeedText(): SeedText {

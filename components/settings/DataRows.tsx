@@ -15,14 +15,14 @@ export function DataRows(): ReactElement {
   const { t } = useTranslation(["settings", "storage", "sync"]);
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { formatDateTime, formatNumber } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const { runTask } = useGuardedTask();
   const { desktop, lastSyncAt } = useAppSelector((state) => state.sync);
   const count = useAppSelector(countOutgoingChanges);
   const [hasDamagedData, setHasDamagedData] = useState(false);
   const lastSyncText =
     lastSyncAt === null ? t("sync.paired") : t("sync.synced", { time: formatDateTime(lastSyncAt) });
-  const waitingText = t("sync:status.waiting", { count, amount: formatNumber(count) });
+  const waitingText = t("sync:status.waiting", { count });
   const pairedSummary = count === 0 ? lastSyncText : `${waitingText}\n${lastSyncText}`;
 
   useEffect(() => {

@@ -13,16 +13,14 @@ import type { Planting } from "@/domain/plantings/planting";
 import type { AddedRow, SkippedRow, UnknownCrop } from "@/domain/spreadsheets/importTypes";
 import { formatHarvestDayRange } from "@/domain/varieties/stageDurations";
 import type { Variety } from "@/domain/varieties/variety";
+import { joinDetails } from "@/i18n/joinDetails";
 import { describeProblem, shortenCell } from "@/store/spreadsheets/importText";
 import { selectIllustration, selectVarietyById } from "@/store/varieties/varietySelectors";
 
 const THUMBNAIL_SIZE = 48;
 
 function joinLines(...lines: (string | false | undefined)[][]): string {
-  return lines
-    .map((parts) => parts.filter(Boolean).join(" · "))
-    .filter(Boolean)
-    .join("\n");
+  return lines.map(joinDetails).filter(Boolean).join("\n");
 }
 
 function PlantingSummary({ planting }: { planting: Planting }): ReactElement {

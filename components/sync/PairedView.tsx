@@ -47,7 +47,7 @@ export function PairedView({ desktop, syncRun, onStartPairing }: PairedViewProps
     syncRun.startSync({ skipsWifiCheck });
   }
 
-  async function unpair(): Promise<void> {
+  async function confirmUnpairing(): Promise<void> {
     await dispatch(unpairDesktop());
     haptics.playWarning();
     onStartPairing();
@@ -107,7 +107,9 @@ export function PairedView({ desktop, syncRun, onStartPairing }: PairedViewProps
         title={t("desktop.unpairTitle")}
         message={t("desktop.unpairMessage")}
         confirmLabel={t("desktop.unpair")}
-        onConfirm={() => runTask(unpair, { context: "Unpairing", failureMessage: t("desktop.unpairFailed") })}
+        onConfirm={() =>
+          runTask(confirmUnpairing, { context: "Unpairing", failureMessage: t("desktop.unpairFailed") })
+        }
         onClose={() => setIsConfirmingUnpair(false)}
       />
     </Screen>

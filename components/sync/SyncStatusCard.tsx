@@ -18,10 +18,10 @@ interface SyncStatusCardProps {
 export function SyncStatusCard({ isRunning, hasFailed }: SyncStatusCardProps): ReactElement {
   const { t } = useTranslation("sync", { keyPrefix: "status" });
   const { isLargeText } = useAppearance();
-  const { formatDateTime, formatNumber } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const lastSyncAt = useAppSelector((state) => state.sync.lastSyncAt);
   const count = useAppSelector(countOutgoingChanges);
-  const idleTitle = count === 0 ? t("upToDate") : t("waiting", { count, amount: formatNumber(count) });
+  const idleTitle = count === 0 ? t("upToDate") : t("waiting", { count });
   const connectedIcon = count === 0 ? "check-circle-outline" : "arrow-right-circle-outline";
   const idleIcon = hasFailed ? "close-circle-outline" : connectedIcon;
   return (

@@ -6,19 +6,18 @@ import { Divider } from "@/components/common/Divider";
 import { ListRow } from "@/components/common/ListRow";
 import { Section } from "@/components/common/Section";
 import { useAnnouncement } from "@/components/common/useAnnouncement";
-import { useFormatters } from "@/components/hooks/useFormatters";
+import { joinDetails } from "@/i18n/joinDetails";
 import type { SyncSummary } from "@/store/sync/syncNow";
 
 export function SyncSummaryCard({ summary }: { summary: SyncSummary }): ReactElement {
   const { t } = useTranslation("sync", { keyPrefix: "result" });
-  const { formatNumber } = useFormatters();
   useAnnouncement(t("title"));
 
   function describeCounts(counts: SyncSummary["sent"]): string {
     const parts = (["planting", "seedSource"] as const)
       .filter((kind) => counts[kind] > 0)
-      .map((kind) => t(kind, { count: counts[kind], amount: formatNumber(counts[kind]) }));
-    return parts.length === 0 ? t("none") : parts.join(" · ");
+      .map((kind) => t(kind, { count: counts[kind] }));
+    return parts.length === 0 ? t("none") : joinDetails(parts);
   }
 
   return (

@@ -2,6 +2,7 @@ import { type Entry, listEntries } from "@/domain/sync/replacedVersions";
 import type { LocalChange, ReplacedVersion } from "@/domain/sync/syncState";
 import type { Formatters } from "@/i18n/formatters";
 import { i18n } from "@/i18n/i18n";
+import { joinDetails } from "@/i18n/joinDetails";
 
 const translate = i18n.getFixedT(null, "sync", "replaced");
 
@@ -16,7 +17,7 @@ function describeEntry(entry: Entry | undefined, { formatShortDate, formatWeight
   const parts = [translate(getEntryKind(entry), { date: formatShortDate(entry.date) })];
   if ("trayCount" in entry) parts.push(i18n.t("steps:trayCount", { count: entry.trayCount }));
   if ("grams" in entry && entry.grams !== undefined) parts.push(formatWeight(entry.grams));
-  return parts.join(" · ");
+  return joinDetails(parts);
 }
 
 /** Returns the text of each field that is shown with its value. */

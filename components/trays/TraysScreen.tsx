@@ -1,5 +1,4 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -8,8 +7,8 @@ import { ChipRow } from "@/components/common/ChipRow";
 import { IconButton } from "@/components/common/IconButton";
 import { Screen } from "@/components/common/Screen";
 import { SearchField } from "@/components/common/SearchField";
+import { SearchResultList } from "@/components/common/SearchResultList";
 import { TabHeader } from "@/components/common/TabHeader";
-import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { useAppearance } from "@/components/theme/useAppearance";
@@ -28,28 +27,22 @@ function renderRow({ item }: { item: Planting }): ReactElement {
 }
 
 export default function TraysScreen(): ReactElement {
-  const { t } = useTranslation("plantings");
+  const { t } = useTranslation(["plantings", "steps"]);
   const navigation = useAppNavigation();
   const { isLargeText } = useAppearance();
-  const { formatNumber } = useFormatters();
-  const listRef = useRef<FlashListRef<Planting>>(null);
   const [group, setGroup] = useState<TrayGroup>("growing");
   const [searchText, setSearchText] = useState("");
   const query = useDeferredValue(searchText.trim());
   const plantings = useAppSelector((state) => selectTrayList(state, group, query));
   const { trayCount, plantingCount } = useAppSelector((state) => selectGroupTotals(state, group));
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [group, query]);
-
   function openNewPlanting(): void {
     navigation.navigate("NewPlanting");
   }
 
   const summary = t("trays.summary", {
-    trays: t("trays.trayCount", { count: trayCount, number: formatNumber(trayCount) }),
-    plantings: t("trays.plantingCount", { count: plantingCount, number: formatNumber(plantingCount) }),
+    trays: t("steps:trayCount", { count: trayCount }),
+    plantings: t("trays.plantingCount", { count: plantingCount }),
   });
   const filters = (
     <View className="gap-1.5 px-5 pb-2 pt-1">
@@ -91,14 +84,11 @@ export default function TraysScreen(): ReactElement {
     >
       {/* With large text, pinned filters would leave no room for a row. */}
       {!isLargeText && filters}
-      <FlashList
-        ref={listRef}
+      <SearchResultList
+        searchKey={`${group}:${query}`}
         data={plantings}
         keyExtractor={(planting) => planting.id}
         renderItem={renderRow}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={isLargeText ? filters : null}
         ListEmptyComponent={
           <View className="px-5">

@@ -12,6 +12,7 @@ import { sortRecentFirst } from "@/domain/newPlanting/recentVarieties";
 import { formatHarvestDayRange } from "@/domain/varieties/stageDurations";
 import type { Variety } from "@/domain/varieties/variety";
 import { searchVarieties } from "@/domain/varieties/varietySearch";
+import { joinDetails } from "@/i18n/joinDetails";
 import { selectRecentVarietyIds } from "@/store/newPlanting/recentVarietySelectors";
 import type { RootState } from "@/store/storeTypes";
 import { selectVarietySearchIndex } from "@/store/varieties/varietySearchSelectors";
@@ -45,13 +46,11 @@ function OpenVarietySheet({ selectedVarietyId, onSelect, onClose }: VarietySheet
   }
 
   function describeVariety(variety: Variety): string {
-    return [
+    return joinDetails([
       t("steps:dayRange", { range: formatHarvestDayRange(variety) }),
       variety.presoakHours > 0 && t("varietySheet.presoak", { hours: variety.presoakHours }),
       recentIds.includes(variety.id) && t("varietySheet.recent"),
-    ]
-      .filter(Boolean)
-      .join(" · ");
+    ]);
   }
 
   return (

@@ -9,6 +9,7 @@ import { DifficultyTag } from "@/components/varieties/DifficultyTag";
 import { TrayPicture } from "@/components/varieties/TrayPicture";
 import type { Variety } from "@/domain/varieties/variety";
 import { listDistinctOtherNames } from "@/domain/varieties/varietyName";
+import { joinDetails } from "@/i18n/joinDetails";
 
 interface VarietyHeadingProps {
   variety: Variety;
@@ -18,7 +19,7 @@ interface VarietyHeadingProps {
 
 export function VarietyHeading({ variety, presoakHours }: VarietyHeadingProps): ReactElement {
   const { t } = useTranslation("handbook");
-  const taxonomy = [variety.scientificName, variety.family].filter(Boolean).join(" · ");
+  const taxonomy = joinDetails([variety.scientificName, variety.family]);
   const otherNames = variety.isCustom ? variety.otherNames : listDistinctOtherNames(variety);
   return (
     <>

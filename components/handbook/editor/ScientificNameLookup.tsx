@@ -10,6 +10,7 @@ import { Sheet } from "@/components/common/Sheet";
 import { useAnnouncement } from "@/components/common/useAnnouncement";
 import { useServices } from "@/components/hooks/useServices";
 import { useAppDispatch } from "@/components/hooks/useStore";
+import { joinDetails } from "@/i18n/joinDetails";
 import type { TaxonMatch } from "@/services/TaxonomyLookup";
 import { logError } from "@/store/errors/logError";
 
@@ -76,7 +77,7 @@ export function ScientificNameLookup({ name, onChoose }: ScientificNameLookupPro
                 key={match.id}
                 icon="leaf"
                 title={match.scientificName}
-                subtitle={[match.commonName, match.rank].filter(Boolean).join(" · ")}
+                subtitle={joinDetails([match.commonName, match.rank])}
                 onPress={() => {
                   closeMatches();
                   onChoose(match);

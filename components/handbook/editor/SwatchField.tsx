@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 
 import type { ChoiceProps } from "@/components/common/choice";
 import { Field } from "@/components/common/Field";
+import { joinDetails } from "@/i18n/joinDetails";
 
 interface SwatchFieldProps<Value> extends ChoiceProps<Value> {
   renderSwatch: (value: Value) => ReactNode;
@@ -18,7 +19,7 @@ export function SwatchField<Value extends string>({
 }: SwatchFieldProps<Value>): ReactElement {
   const selectedLabel = options.find((option) => option.value === value)?.label;
   return (
-    <Field label={[label, selectedLabel].filter(Boolean).join(" · ")}>
+    <Field label={joinDetails([label, selectedLabel])}>
       <View role="radiogroup" aria-label={label} className="-mx-0.5 flex-row flex-wrap">
         {options.map((option) => (
           <Pressable
