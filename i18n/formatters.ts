@@ -31,6 +31,8 @@ export interface Formatters {
   formatDateRange: (startDate: LocalDate, endDate: LocalDate) => string;
   /** "September 2026" */
   formatMonth: (date: LocalDate) => string;
+  /** "Sep 2026" */
+  formatShortMonth: (date: LocalDate) => string;
   /** "Tuesday", "Tue" or "T" */
   formatWeekday: (date: LocalDate, width: "long" | "short" | "narrow") => string;
   /** "18:00" gives "6:00 PM". */
@@ -127,6 +129,7 @@ export function createFormatters(options: FormatOptions): Formatters {
         ? formatShortDate(startDate)
         : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`,
     formatMonth: createDateFormatter({ year: "numeric", month: "long" }),
+    formatShortMonth: createDateFormatter({ year: "numeric", month: "short" }),
     formatWeekday: (date, width) => weekdayFormatters[width](date),
     formatTime,
     formatDateTime,

@@ -24,7 +24,7 @@ export function CalendarAgenda({ selectedDate, onSelect }: CalendarAgendaProps):
   const listRef = useRef<FlashListRef<AgendaItem>>(null);
   useScrollToTop(listRef);
 
-  // With large text the grid starts below the first screenful, so scrolling up would hide it.
+  // With large text the grid can start below the first screenful, so scrolling up would hide it.
   useEffect(() => {
     if (!isLargeText) listRef.current?.scrollToTop();
   }, [selectedDate, isLargeText]);

@@ -38,13 +38,14 @@ function useCalendarView(): "month" | "week" {
 
 export function CalendarCard({ selectedDate, onSelect }: CalendarCardProps): ReactElement {
   const { t } = useTranslation("calendar");
-  const { firstWeekday, formatMonth, formatWeekday } = useFormatters();
+  const { firstWeekday, formatMonth, formatShortMonth, formatWeekday } = useFormatters();
+  const { isLargeText } = useAppearance();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const view = useCalendarView();
   const weeks = useAppSelector((state) => selectCalendarGrid(state, selectedDate, view));
   const otherView = view === "month" ? "week" : "month";
-  const title = formatMonth(selectedDate);
+  const title = isLargeText ? formatShortMonth(selectedDate) : formatMonth(selectedDate);
 
   function showAdjacentPeriod(direction: -1 | 1): void {
     onSelect(getAdjacentDate(getPeriodRange(selectedDate, view, firstWeekday), direction, today));

@@ -8,6 +8,7 @@ import { Icon, type IconName } from "@/components/common/Icon";
 import { IconButton } from "@/components/common/IconButton";
 import { useAnnouncement } from "@/components/common/useAnnouncement";
 import type { Tone } from "@/components/theme/colors";
+import { useAppearance } from "@/components/theme/useAppearance";
 import { useToneColors } from "@/components/theme/useToneColors";
 
 interface BannerProps {
@@ -15,6 +16,7 @@ interface BannerProps {
   title?: string;
   /** A "danger" banner is an alert for screen readers. */
   tone?: Tone;
+  /** Hidden when text is large. */
   icon?: IconName;
   action?: ButtonAction;
   /** Adds a close button. */
@@ -31,6 +33,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation("common");
   const { muted } = useToneColors(tone);
+  const { isLargeText } = useAppearance();
   const isAlert = tone === "danger";
   useAnnouncement(isAlert ? message : undefined);
   return (
@@ -38,7 +41,7 @@ export function Banner({
       className="flex-row items-start gap-3 rounded-2xl border border-control-border p-3"
       style={{ backgroundColor: muted }}
     >
-      <Icon name={icon} tone={tone} />
+      {!isLargeText && <Icon name={icon} tone={tone} />}
       <View className="flex-1 self-center">
         <View accessible role={isAlert ? "alert" : undefined}>
           {title ? <AppText weight="semibold">{title}</AppText> : null}

@@ -20,6 +20,7 @@ export interface ButtonAction {
 
 export interface ButtonProps extends ButtonAction {
   variant?: keyof typeof VARIANTS;
+  /** Hidden when text is large. */
   icon?: IconName;
   /** 44 high with narrower padding, for use inside a card or row. */
   isCompact?: boolean;
@@ -41,7 +42,7 @@ export function Button({
   accessibilityLabel,
   className = "",
 }: ButtonProps): ReactElement {
-  const { colors } = useAppearance();
+  const { colors, isLargeText } = useAppearance();
   const { className: variantClass, color } = VARIANTS[variant];
   const pillClass = isCompact ? "min-h-11 px-4" : "min-h-[52px] px-5";
   const sizeClass = variant === "text" ? "min-h-11 min-w-11" : pillClass;
@@ -55,7 +56,7 @@ export function Button({
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-[26px] py-2 active:opacity-70 ${sizeClass} ${variantClass} ${isDisabled ? "opacity-40" : ""} ${className}`}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} size={20} color={color} />}
       <AppText
         weight={variant === "primary" ? "bold" : "semibold"}
         color={color}

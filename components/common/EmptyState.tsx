@@ -6,6 +6,7 @@ import { CenteredMessage } from "@/components/common/CenteredMessage";
 import type { IconName } from "@/components/common/Icon";
 import { IconBadge } from "@/components/common/IconBadge";
 import type { Tone } from "@/components/theme/colors";
+import { useAppearance } from "@/components/theme/useAppearance";
 
 interface EmptyStateProps {
   title: string;
@@ -17,6 +18,7 @@ interface EmptyStateProps {
   action?: ButtonProps;
 }
 
+/** With large text the picture is omitted, so that the message and the action fit on a small phone. */
 export function EmptyState({
   title,
   message,
@@ -25,11 +27,14 @@ export function EmptyState({
   tone,
   action,
 }: EmptyStateProps): ReactElement {
+  const { isLargeText } = useAppearance();
   return (
-    <View className="gap-5 py-6">
-      <View className="items-center">
-        {illustration ?? (icon && <IconBadge icon={icon} tone={tone} size={80} />)}
-      </View>
+    <View className={`gap-5 ${isLargeText ? "py-3" : "py-6"}`}>
+      {!isLargeText && (
+        <View className="items-center">
+          {illustration ?? (icon && <IconBadge icon={icon} tone={tone} size={80} />)}
+        </View>
+      )}
       <CenteredMessage title={title} message={message} />
       {action && <Button {...action} />}
     </View>

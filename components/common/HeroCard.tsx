@@ -4,17 +4,20 @@ import { StyleSheet, View } from "react-native";
 
 import { useAppearance } from "@/components/theme/useAppearance";
 
-/** The green summary card. Text inside it takes `color="onHero"`. */
-export function HeroCard({
-  className = "",
-  children,
-}: {
+interface HeroCardProps {
+  /** Halves the vertical padding. */
+  isCompact?: boolean;
   className?: string;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** The green summary card. Text inside it takes `color="onHero"`. */
+export function HeroCard({ isCompact = false, className = "", children }: HeroCardProps): ReactElement {
   const { colors } = useAppearance();
   return (
-    <View className={`overflow-hidden rounded-3xl border border-control-border p-4 ${className}`}>
+    <View
+      className={`overflow-hidden rounded-3xl border border-control-border px-4 ${isCompact ? "py-2" : "py-4"} ${className}`}
+    >
       <LinearGradient
         colors={[colors.heroStart, colors.heroEnd]}
         start={{ x: 0, y: 0 }}

@@ -16,7 +16,7 @@ function ToastCard({ message, tone = "accent", action }: ToastOptions): ReactEle
   const offset = useToastOffset();
   return (
     <View
-      className="min-h-[52px] w-[92%] max-w-[480px] flex-row flex-wrap items-center justify-end gap-x-3 rounded-2xl border border-outline bg-tab-bar px-4 py-1"
+      className="min-h-[52px] w-[90%] max-w-[480px] flex-row flex-wrap items-center justify-end gap-x-3 rounded-2xl border border-outline bg-tab-bar px-4 py-1"
       style={{ marginBottom: offset }}
     >
       <View className={`flex-row items-center gap-3 py-2 ${isLargeText ? "w-full" : "flex-1"}`}>

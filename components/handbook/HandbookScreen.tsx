@@ -74,7 +74,7 @@ export default function HandbookScreen(): ReactElement {
   const noMatch = (
     <View className="pb-4">
       <EmptyState
-        illustration={isLargeText ? undefined : <SpotIllustration name="search" />}
+        illustration={<SpotIllustration name="search" />}
         title={query === "" ? t("noMatch.title") : t("noMatch.titleWithQuery", { query })}
         message={t(isFiltered ? "noMatch.filteredMessage" : "noMatch.message")}
         action={{

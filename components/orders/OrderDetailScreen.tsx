@@ -18,6 +18,7 @@ import { OrderActions } from "@/components/orders/OrderActions";
 import { ProductPicture } from "@/components/orders/ProductPicture";
 import { UpcomingDeliveries } from "@/components/orders/UpcomingDeliveries";
 import { useOrderText } from "@/components/orders/useOrderText";
+import { getNameVariant } from "@/components/theme/getNameVariant";
 import { getOrderStatus } from "@/domain/orders/deliveries";
 import type { Order, OrderLine } from "@/domain/orders/order";
 import { joinDetails } from "@/i18n/joinDetails";
@@ -36,7 +37,7 @@ function OrderHero({ order }: { order: Order }): ReactElement {
   ];
   return (
     <HeroCard className="gap-1">
-      <AppText variant="display" color="onHero" isHeading>
+      <AppText variant={getNameVariant(order.customerName)} weight="bold" color="onHero" isHeading>
         {order.customerName}
       </AppText>
       <AppText color="onHero">{joinDetails(facts)}</AppText>

@@ -32,6 +32,8 @@ import { selectToday } from "@/store/clock/todaySlice";
 import { selectPlantingById } from "@/store/plantings/plantingSelectors";
 import { selectVarietyById } from "@/store/varieties/varietySelectors";
 
+const MAX_HEADER_NAME_LENGTH = 28;
+
 function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
   const { t } = useTranslation("plantings");
   const { isLargeText } = useAppearance();
@@ -65,12 +67,15 @@ function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
     }
   }
 
+  const { name } = planting.varietySnapshot;
+  // The header is pinned, so a name that wraps there would take up to a third of the screen.
+  const isNameInHeader = !isLargeText && name.length <= MAX_HEADER_NAME_LENGTH;
   const mainButton = renderMainButton();
   return (
     <Screen
       header={
         <Header
-          title={isLargeText ? undefined : planting.varietySnapshot.name}
+          title={isNameInHeader ? name : undefined}
           action={
             <PlantingMenu planting={planting} today={today} actions={actions} hasVariety={hasVariety} />
           }
@@ -78,10 +83,9 @@ function PlantingDetail({ planting }: { planting: Planting }): ReactElement {
       }
       footer={mainButton && <DoubleTapGuard changeKey={planting.updatedAt}>{mainButton}</DoubleTapGuard>}
     >
-      {/* With large text, a long name in the pinned header would take a third of the screen. */}
-      {isLargeText && (
+      {!isNameInHeader && (
         <AppText variant="title" isHeading>
-          {planting.varietySnapshot.name}
+          {name}
         </AppText>
       )}
       <ReplacedVersionBanner recordId={planting.id} />

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { VarietyThumbnail } from "@/components/illustrations/VarietyThumbnail";
+import { getNameVariant } from "@/components/theme/getNameVariant";
 import { useAppearance } from "@/components/theme/useAppearance";
 import { selectIllustration } from "@/store/varieties/varietySelectors";
 
@@ -33,7 +34,11 @@ export function SeedHeading({
     <View className="flex-row items-center gap-3">
       {!isLargeText && <VarietyThumbnail illustration={illustration} size={isLarge ? 72 : 60} />}
       <View className="flex-1 gap-0.5">
-        <AppText variant={isLarge ? "display" : "body"} weight="semibold" isHeading={isLarge}>
+        <AppText
+          variant={isLarge ? getNameVariant(title) : "body"}
+          weight={isLarge ? "bold" : "semibold"}
+          isHeading={isLarge}
+        >
           {title}
         </AppText>
         {subtitle !== "" && (

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
@@ -10,9 +9,9 @@ import { ListRow } from "@/components/common/ListRow";
 import { Screen } from "@/components/common/Screen";
 import { Section } from "@/components/common/Section";
 import { useServices } from "@/components/hooks/useServices";
-import { TrayIllustration } from "@/components/illustrations/TrayIllustration";
 import { Credits } from "@/components/settings/Credits";
 import { RowSection } from "@/components/settings/RowSection";
+import { HeroTrayPicture } from "@/components/varieties/HeroTrayPicture";
 import { DEFAULT_ILLUSTRATION } from "@/domain/varieties/variety";
 
 /** Keep in step with the table in docs/privacy.md. */
@@ -30,9 +29,7 @@ export default function AboutScreen(): ReactElement {
   return (
     <Screen header={<Header title={t("about.title")} />}>
       <HeroCard className="items-center gap-1">
-        <View className="w-44">
-          <TrayIllustration illustration={DEFAULT_ILLUSTRATION} stage="harvest" />
-        </View>
+        <HeroTrayPicture illustration={DEFAULT_ILLUSTRATION} className="mb-1 w-44" />
         <AppText variant="display" color="onHero">
           {t("app:name")}
         </AppText>

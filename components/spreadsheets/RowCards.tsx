@@ -8,6 +8,7 @@ import { ListRow } from "@/components/common/ListRow";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { VarietyThumbnail } from "@/components/illustrations/VarietyThumbnail";
+import { useAppearance } from "@/components/theme/useAppearance";
 import { getHarvestedOn, getYieldGrams, isFinished } from "@/domain/plantings/harvests";
 import type { Planting } from "@/domain/plantings/planting";
 import type { AddedRow, SkippedRow, UnknownCrop } from "@/domain/spreadsheets/importTypes";
@@ -26,6 +27,7 @@ function joinLines(...lines: (string | false | undefined)[][]): string {
 function PlantingSummary({ planting }: { planting: Planting }): ReactElement {
   const { t } = useTranslation(["spreadsheets", "steps"]);
   const { formatDateWithYear, formatShortDate, formatWeight } = useFormatters();
+  const { isLargeText } = useAppearance();
   const illustration = useAppSelector((state) => selectIllustration(state, planting.varietyId));
   const harvestedOn = getHarvestedOn(planting);
   const yieldGrams = getYieldGrams(planting);
@@ -35,7 +37,7 @@ function PlantingSummary({ planting }: { planting: Planting }): ReactElement {
       : t("preview.harvested", { date: formatShortDate(harvestedOn) });
   return (
     <ListRow
-      leading={<VarietyThumbnail illustration={illustration} size={THUMBNAIL_SIZE} />}
+      leading={!isLargeText && <VarietyThumbnail illustration={illustration} size={THUMBNAIL_SIZE} />}
       title={planting.varietySnapshot.name}
       subtitle={joinLines(
         [
@@ -53,10 +55,11 @@ function PlantingSummary({ planting }: { planting: Planting }): ReactElement {
 function VarietySummary({ variety }: { variety: Variety }): ReactElement {
   const { t } = useTranslation(["spreadsheets", "steps"]);
   const { formatWeight } = useFormatters();
+  const { isLargeText } = useAppearance();
   const { presoakHours, stackDays, blackoutDays } = variety;
   return (
     <ListRow
-      leading={<VarietyThumbnail illustration={variety.illustration} size={THUMBNAIL_SIZE} />}
+      leading={!isLargeText && <VarietyThumbnail illustration={variety.illustration} size={THUMBNAIL_SIZE} />}
       title={variety.name}
       subtitle={joinLines(
         [

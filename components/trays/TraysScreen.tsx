@@ -16,6 +16,7 @@ import { PlantingCard } from "@/components/trays/PlantingCard";
 import { EmptyGroup, NoMatch } from "@/components/trays/TrayListEmptyState";
 import type { Planting } from "@/domain/plantings/planting";
 import { TRAY_GROUPS, type TrayGroup } from "@/domain/trays/trayGroups";
+import { selectHasPlantings } from "@/store/calendar/calendarSelectors";
 import { selectGroupTotals, selectTrayList } from "@/store/trays/traySelectors";
 
 function renderRow({ item }: { item: Planting }): ReactElement {
@@ -33,6 +34,7 @@ export default function TraysScreen(): ReactElement {
   const [group, setGroup] = useState<TrayGroup>("growing");
   const [searchText, setSearchText] = useState("");
   const query = useDeferredValue(searchText.trim());
+  const hasPlantings = useAppSelector(selectHasPlantings);
   const plantings = useAppSelector((state) => selectTrayList(state, group, query));
   const { trayCount, plantingCount } = useAppSelector((state) => selectGroupTotals(state, group));
 
@@ -44,7 +46,7 @@ export default function TraysScreen(): ReactElement {
     trays: t("steps:trayCount", { count: trayCount }),
     plantings: t("trays.plantingCount", { count: plantingCount }),
   });
-  const filters = (
+  const filters = !hasPlantings ? null : (
     <View className="gap-1.5 px-5 pb-2 pt-1">
       <SearchField label={t("trays.search")} value={searchText} onChangeText={setSearchText} />
       <ChipRow label={t("trays.filter")}>

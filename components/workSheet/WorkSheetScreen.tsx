@@ -16,6 +16,7 @@ import { useServices } from "@/components/hooks/useServices";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import type { ScreenProps } from "@/components/navigation/routes";
+import { useAppearance } from "@/components/theme/useAppearance";
 import { getAdjacentDate, getEndDate, getPeriodRange } from "@/domain/calendar/periods";
 import { isWorkSheetEmpty } from "@/domain/workSheet/workSheet";
 import { selectWorkSheet } from "@/store/calendar/calendarSelectors";
@@ -28,6 +29,8 @@ const PERIODS = ["day", "week"] as const;
 export default function WorkSheetScreen({ route, navigation }: ScreenProps<"WorkSheet">): ReactElement {
   const { t } = useTranslation("workSheet");
   const formatters = useFormatters();
+  const { isLargeText } = useAppearance();
+  const formatDay = isLargeText ? formatters.formatDate : formatters.formatLongDate;
   const { printer } = useServices();
   const { isRunning, runTask } = useGuardedTask();
   const today = useAppSelector(selectToday);
@@ -39,9 +42,7 @@ export default function WorkSheetScreen({ route, navigation }: ScreenProps<"Work
   const range = getPeriodRange(date, period, formatters.firstWeekday);
   const isEmpty = isWorkSheetEmpty(workSheet);
   const rangeText =
-    period === "day"
-      ? formatters.formatLongDate(date)
-      : formatters.formatDateRange(range.startDate, getEndDate(range));
+    period === "day" ? formatDay(date) : formatters.formatDateRange(range.startDate, getEndDate(range));
 
   function showAdjacentPeriod(direction: -1 | 1): void {
     navigation.setParams({ date: getAdjacentDate(range, direction, today) });

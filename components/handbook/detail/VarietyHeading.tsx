@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Tag } from "@/components/common/Tag";
 import { STAGE_APPEARANCE } from "@/components/steps/stepAppearance";
+import { getNameVariant } from "@/components/theme/getNameVariant";
 import { DifficultyTag } from "@/components/varieties/DifficultyTag";
 import { TrayPicture } from "@/components/varieties/TrayPicture";
 import type { Variety } from "@/domain/varieties/variety";
@@ -25,7 +26,7 @@ export function VarietyHeading({ variety, presoakHours }: VarietyHeadingProps): 
     <>
       <TrayPicture illustration={variety.illustration} stage="harvest" />
       <View className="gap-0.5">
-        <AppText variant="display" isHeading>
+        <AppText variant={getNameVariant(variety.name)} weight="bold" isHeading>
           {variety.name}
         </AppText>
         {taxonomy !== "" && (

@@ -64,6 +64,7 @@ const states: ScreenState[] = [
     scenario: "empty",
     open: async (page) => {
       await addLongPlanting(page);
+      await page.getByRole("button", { name: "Not now" }).click();
       await openDetail(page, "long");
     },
   },

@@ -85,7 +85,7 @@ describe("Calendar", () => {
     const { navigate } = await renderCalendar([buildPlanting()]);
     await navigate("Tabs", { screen: "Calendar", params: { date: "2026-09-11" } });
     expect(getDay(/^Friday, Sep 11/)).toBeChecked();
-    expect(getButton(/^Radish, Ready to cut.*until Sep 13/)).toBeOnTheScreen();
+    expect(getButton(/^Radish, Ready to harvest.*until Sep 13/)).toBeOnTheScreen();
   });
 
   test("a swipe shows the next month, and Back to today returns", async () => {
