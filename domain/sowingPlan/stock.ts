@@ -1,6 +1,7 @@
 import { groupBy } from "@/domain/collections/groupBy";
 import { compareInstants } from "@/domain/dates/compareInstants";
 import type { LocalDate } from "@/domain/dates/localDate";
+import { sumBy } from "@/domain/numbers/arithmetic";
 import type { Order, Release } from "@/domain/orders/order";
 import { countRemainingTrays } from "@/domain/plantings/harvests";
 import type { Allocation, Planting } from "@/domain/plantings/planting";
@@ -79,16 +80,31 @@ export function createStocks(input: PlanInput, marginFactor: number): Stock[] {
   return stocks.sort((first, second) => compareInstants(first.planting.createdAt, second.planting.createdAt));
 }
 
-/** Cut trays count only as far as they are, or were, allocated to `deliveryDate`: the rest may have been sold. */
+function countTraysAllocatedAfter(stock: Stock, date: LocalDate): number {
+  const laterAllocations = stock.managedAllocations.filter(({ deliveryDate }) => deliveryDate > date);
+  const deliveries = [...groupBy(laterAllocations, ({ deliveryDate }) => deliveryDate).values()];
+  return sumBy(deliveries, (allocations) => countAllocatedTrays(stock, allocations));
+}
+
+/**
+ * Cut trays count only as far as they are, or were, allocated to `deliveryDate`: the rest may have been sold.
+ * Beyond its own allocations, a delivery gets no tray that is allocated to a later one.
+ */
 export function getAvailableSupply(stock: Stock, deliveryDate: LocalDate): DeliverySupply {
   const { planting, gramsPerTray, safeGramsPerTray } = stock;
   const allocations = stock.managedAllocations.filter((entry) => entry.deliveryDate === deliveryDate);
   const releases = stock.releases.filter((entry) => entry.deliveryDate === deliveryDate);
+  const allocatedTrayCount = countAllocatedTrays(stock, allocations);
+  const unreservedTrayCount = stock.trayCount - countTraysAllocatedAfter(stock, deliveryDate);
   const maxTrayCount = Math.max(
     countRemainingTrays(planting),
-    countAllocatedTrays(stock, allocations),
+    allocatedTrayCount,
     ...releases.map(({ trayCount }) => trayCount),
   );
-  const trayCount = Math.min(stock.trayCount, maxTrayCount);
+  const trayCount = Math.min(
+    stock.trayCount,
+    maxTrayCount,
+    Math.max(unreservedTrayCount, allocatedTrayCount),
+  );
   return { planting, gramsPerTray, safeGramsPerTray, trayCount, allocations };
 }

@@ -4,6 +4,7 @@ import { dataChanged } from "@/store/records/recordActions";
 import { selectOutdatedRequirements } from "@/store/sowingPlan/sowingPlanSelectors";
 import { updateAllocations } from "@/store/sowingPlan/sowingPlanThunks";
 import { createAcceptedPlanStore, createPlanStore } from "@/test/store/sowingPlan/createPlanStore";
+import { buildPlanting } from "@/test/support/builders";
 import { buildLine, buildOrder } from "@/test/support/orderBuilders";
 
 const DELIVERY_DATE = "2026-09-16";
@@ -103,6 +104,26 @@ describe("an allocated order", () => {
       { orderId: "order-2", trayCount: 1 },
     ]);
     expect(selectOutdatedRequirements(plan.store.getState())).toEqual([]);
+  });
+
+  test("keeps its trays when an order is added for an earlier delivery from the same planting", async () => {
+    const allocations = [
+      { orderId: "order-1", customerName: "Harbor Bistro", deliveryDate: DELIVERY_DATE, grams: 500 },
+      { orderId: "order-2", customerName: "Market", deliveryDate: "2026-09-17", grams: 500 },
+    ];
+    const lines = [buildLine({ amount: 500 })];
+    const plan = await createPlanStore({
+      today: "2026-09-12",
+      plantings: [buildPlanting({ plantDate: "2026-09-08", trayCount: 4, allocations })],
+      orders: [buildOrder({ lines }), { ...buildMarketOrder(lines[0]), firstDeliveryDate: "2026-09-17" }],
+    });
+
+    plan.store.dispatch(saveOrder(buildOrder({ id: "order-3", lines: [buildTrayLine(2)] })));
+
+    expect(plan.getShortfalls()).toMatchObject([
+      { deliveryDate: DELIVERY_DATE, shortage: { grams: 0, trayCount: 2 } },
+    ]);
+    expect(plan.getAllocations()).toEqual(allocations);
   });
 
   test.each([
