@@ -5,7 +5,7 @@ export function assertLeadTime({ id, fireAt }: NotificationRecord, now: Date): v
   const leadTimeMs = Date.parse(fireAt) - now.getTime();
   if (Number.isNaN(leadTimeMs) || leadTimeMs < MIN_LEAD_TIME_MS) {
     throw new RangeError(
-      `fireAt of notification ${id} must be at least ${String(MIN_LEAD_TIME_MS)} ms after ${now.toISOString()}, received ${fireAt}`,
+      `fireAt of notification ${id} must be at least ${MIN_LEAD_TIME_MS} ms after ${now.toISOString()}, received ${fireAt}`,
     );
   }
 }

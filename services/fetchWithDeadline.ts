@@ -35,7 +35,7 @@ export async function fetchWithDeadline(
   } catch (error) {
     // expo/fetch rejects an aborted request with a plain Error, so the signal identifies the timeout.
     if (!controller.signal.aborted) throw error;
-    throw new DeadlineExceededError(`Request exceeded timeoutMs ${String(timeoutMs)}`, { cause: error });
+    throw new DeadlineExceededError(`Request exceeded timeoutMs ${timeoutMs}`, { cause: error });
   } finally {
     clearTimeout(timer);
   }

@@ -1,4 +1,5 @@
 import { createFakePermission, type FakePermission, requestFakePermission } from "@/dev/fakes/fakePermission";
+import { compareInstants } from "@/domain/dates/compareInstants";
 import type { NotificationRecord } from "@/domain/notifications/notificationRecord";
 import type { Clock } from "@/services/AppServices";
 import { assertLeadTime } from "@/services/assertLeadTime";
@@ -41,8 +42,8 @@ export function createFakeNotifier(clock: Clock, onChange: () => void): FakeNoti
       runAfterLatency(() => {
         assertLeadTime(record, clock.getNow());
         removePendingRecord(record.id);
-        notifier.pendingRecords = [...notifier.pendingRecords, record].sort(
-          (first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt),
+        notifier.pendingRecords = [...notifier.pendingRecords, record].sort((first, second) =>
+          compareInstants(first.fireAt, second.fireAt),
         );
         return record.id;
       }),

@@ -1,3 +1,4 @@
+import { createPickedFile } from "@/dev/fakes/createPickedFile";
 import type {
   FileService,
   LinkOpener,
@@ -48,8 +49,7 @@ export function createFakeFileService(onChange: () => void): FakeFileService {
         ? Promise.reject(new Error("shareFile failed: failShare is true"))
         : recordCall(files.sharedFiles, file, onChange),
     setNextPickedFile: (name, content) => {
-      const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content;
-      nextPickedFile = { name, byteCount: bytes.length, readBytes: () => Promise.resolve(bytes) };
+      nextPickedFile = createPickedFile(name, content);
     },
     pickFile: () => {
       const pickedFile = nextPickedFile;

@@ -33,7 +33,7 @@ export function getDateParts(date: LocalDate): DateParts {
 
 /** Does not validate: day 31 of month 2 gives a string that `isLocalDate` rejects. */
 export function createLocalDate({ year, month, day }: DateParts): LocalDate {
-  return `${String(year)}-${String(month).padStart(2, "0")}-${String(day).padStart(2, "0")}`;
+  return `${year}-${String(month).padStart(2, "0")}-${String(day).padStart(2, "0")}`;
 }
 
 /**

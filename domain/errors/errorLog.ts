@@ -26,8 +26,8 @@ export function formatErrorLog(entries: readonly ErrorLogEntry[], appVersion: st
   const header = [
     `Traylight ${appVersion} error log`,
     `Exported: ${now.toISOString()}`,
-    `UTC offset in minutes: ${String(-now.getTimezoneOffset())}`,
-    `Entries: ${String(entries.length)}`,
+    `UTC offset in minutes: ${-now.getTimezoneOffset()}`,
+    `Entries: ${entries.length}`,
   ].join("\n");
   return `${[header, ...entries.map(formatEntry).reverse()].join("\n\n")}\n`;
 }

@@ -52,7 +52,7 @@ export function getYieldGramsPerTray(planting: Planting): number | undefined {
 
 function assertTrayCountAtMost(trayCount: number, maximum: number): void {
   if (trayCount > maximum) {
-    throw new RangeError(`trayCount must be at most ${String(maximum)}, received ${String(trayCount)}`);
+    throw new RangeError(`trayCount must be at most ${maximum}, received ${trayCount}`);
   }
 }
 

@@ -47,12 +47,12 @@ export function parseDesktopAddress(hostText: string, portText: string): Address
 
 /** Returns "host:port", with an IPv6 host in brackets. */
 export function formatDesktopAddress({ host, port }: DesktopAddress): string {
-  return `${host.includes(":") ? `[${host}]` : host}:${String(port)}`;
+  return `${host.includes(":") ? `[${host}]` : host}:${port}`;
 }
 
 /** Returns the text of the pairing QR code. */
 export function buildPairingUrl({ host, port }: DesktopAddress): string {
-  return `${PAIRING_URL_PREFIX}host=${encodeURIComponent(host)}&port=${String(port)}`;
+  return `${PAIRING_URL_PREFIX}host=${encodeURIComponent(host)}&port=${port}`;
 }
 
 /** Returns undefined when `text` is not a pairing URL. */

@@ -22,7 +22,7 @@ function createClosingEntry(
 ): Pick<Harvest, "id" | "date" | "trayCount"> {
   const updatedOn = wire.updatedAt.slice(0, "YYYY-MM-DD".length);
   return {
-    id: `${wire.id.slice(0, MAX_ID_PREFIX_LENGTH)}:${String(Date.parse(wire.updatedAt))}`,
+    id: `${wire.id.slice(0, MAX_ID_PREFIX_LENGTH)}:${Date.parse(wire.updatedAt)}`,
     date: wire.harvestedOn ?? (isLocalDate(updatedOn) ? updatedOn : wire.plantDate),
     trayCount: countRemainingTrays(planting),
   };

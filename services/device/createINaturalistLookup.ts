@@ -51,7 +51,7 @@ async function fetchMatches(options: INaturalistOptions, query: string): Promise
     { headers: { Accept: "application/json" } },
     options.timeoutMs,
   );
-  if (!response.ok) throw new Error(`Taxonomy lookup failed with HTTP status ${String(response.status)}`);
+  if (!response.ok) throw new Error(`Taxonomy lookup failed with HTTP status ${response.status}`);
 
   // Exact matches are added to the page, so `results` can exceed per_page.
   const { results } = autocompleteReplySchema.parse(JSON.parse(response.text));

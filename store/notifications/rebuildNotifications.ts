@@ -61,6 +61,6 @@ export function rebuildNotifications(): AppThunk<Promise<void>> {
 
     dispatch(scheduleUpdated({ notifications, exactAlarmStatus: selectExactAlarmStatus(state) }));
     if (errors.length > 0)
-      dispatch(logError(errors[0], `Updating notifications (${String(errors.length)} failed)`, "warn"));
+      dispatch(logError(errors[0], `Updating notifications (${errors.length} failed)`, "warn"));
   };
 }

@@ -13,9 +13,7 @@ import type { StoredData } from "@/store/records/recordActions";
 
 export class NewerFormatError extends Error {
   constructor(storedVersion: number) {
-    super(
-      `Stored format version must be at most ${String(FORMAT_VERSION)}, received ${String(storedVersion)}`,
-    );
+    super(`Stored format version must be at most ${FORMAT_VERSION}, received ${storedVersion}`);
   }
 }
 
