@@ -11,7 +11,7 @@ import type { Planting } from "@/domain/plantings/planting";
 
 const MAX_BUCKET_COUNT = 52;
 
-export interface HarvestBucket {
+interface HarvestBucket {
   startDate: LocalDate;
   grams: number;
   /** A tray that is cut twice counts twice. */

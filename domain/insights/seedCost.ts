@@ -1,3 +1,4 @@
+import { memoize } from "@/domain/collections/memoize";
 import type { Planting } from "@/domain/plantings/planting";
 import { getSeedPricePerGram, type SeedPrices } from "@/domain/seeds/seedPrices";
 
@@ -48,15 +49,14 @@ export function calculateSeedCostsByVarietyId(
   prices: SeedPrices,
 ): ReadonlyMap<string, SeedCost> {
   const totalsByVarietyId = new Map<string, SeedCostTotals>();
+  const getTotals = memoize<string, SeedCostTotals>(
+    () => ({ harvestedGrams: 0, weighedCost: 0, cutCost: 0, lostCost: 0, plantingCount: 0 }),
+    totalsByVarietyId,
+  );
   for (const planting of plantings) {
     const seedPricePerGram = getSeedPricePerGram(prices, planting);
-    if (seedPricePerGram === undefined) continue;
-    let totals = totalsByVarietyId.get(planting.varietyId);
-    if (totals === undefined) {
-      totals = { harvestedGrams: 0, weighedCost: 0, cutCost: 0, lostCost: 0, plantingCount: 0 };
-      totalsByVarietyId.set(planting.varietyId, totals);
-    }
-    addPlanting(totals, planting, seedPricePerGram);
+    if (seedPricePerGram !== undefined)
+      addPlanting(getTotals(planting.varietyId), planting, seedPricePerGram);
   }
 
   const seedCosts = new Map<string, SeedCost>();

@@ -6,7 +6,7 @@ import { getWeekRange, hasOutcome, type InsightPeriod, restrictToRange } from "@
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectFinishedPlantings, selectOpenPlantings } from "@/store/plantings/plantingSelectors";
 import { selectSeedPrices } from "@/store/seeds/seedSourceSelectors";
-import { selectTrayAreaRatio } from "@/store/settings/settingsSelectors";
+import { selectFirstWeekday, selectTrayAreaRatio } from "@/store/settings/settingsSelectors";
 import type { RootState } from "@/store/storeTypes";
 import { selectVarietiesById } from "@/store/varieties/varietySelectors";
 
@@ -31,7 +31,7 @@ const selectWeekRange = createSelector(
     (_state: RootState, period: InsightPeriod) => period,
     selectPlantingsWithOutcome,
     selectToday,
-    (state: RootState) => state.settings.firstWeekday,
+    selectFirstWeekday,
   ],
   getWeekRange,
 );

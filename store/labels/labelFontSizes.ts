@@ -33,8 +33,8 @@ function estimateHeight(text: string, fontSize: number): number {
 
 /** Returns the largest sizes that fit a label. An estimate, because the print renderer may run no script. */
 export function chooseFontSizes({ name, lines }: LabelText): FontSizes {
-  const isFitting = (sizes: FontSizes): boolean =>
+  const fitsLabel = (sizes: FontSizes): boolean =>
     estimateHeight(name, sizes.name) + sumBy(lines, ({ text }) => estimateHeight(text, sizes.line)) <=
     TEXT_HEIGHT;
-  return LARGER_SIZES.find(isFitting) ?? SMALLEST_SIZES;
+  return LARGER_SIZES.find(fitsLabel) ?? SMALLEST_SIZES;
 }

@@ -1,11 +1,13 @@
 import { escape } from "html-escaper";
 
+import { memoize } from "@/domain/collections/memoize";
 import { COLUMN_COUNT, type LabelStock, layOutSheets, ROW_COUNT } from "@/domain/labels/labelStock";
 import type { TrayLabel } from "@/domain/labels/trayLabels";
 import type { Formatters } from "@/i18n/formatters";
 import { i18n } from "@/i18n/i18n";
 import { describeLabel, type LabelText, renderLabelQrCode } from "@/store/labels/labelContent";
 import { chooseFontSizes, LINE_HEIGHT } from "@/store/labels/labelFontSizes";
+import { renderHtmlPage } from "@/store/printing/renderHtmlPage";
 
 interface PageOptions {
   stock: LabelStock;
@@ -43,16 +45,16 @@ export function renderLabelPage(
   labels: readonly TrayLabel[],
   { stock, skippedCount, formatters }: PageOptions,
 ): string {
-  const qrCodesById = new Map<string, string>();
-  const articles = labels.map((label) => {
-    const qrCode = qrCodesById.get(label.planting.id) ?? renderLabelQrCode(label.planting.id);
-    qrCodesById.set(label.planting.id, qrCode);
-    return renderLabel(describeLabel(label, formatters), qrCode);
-  });
+  const renderQrCode = memoize(renderLabelQrCode);
+  const articles = labels.map((label) =>
+    renderLabel(describeLabel(label, formatters), renderQrCode(label.planting.id)),
+  );
   const sheets = layOutSheets(articles, skippedCount).map(
     (positions) => `<section>${positions.map((article) => article ?? "<div></div>").join("")}</section>`,
   );
-  return `<!doctype html><html lang="en"><head><meta charset="utf-8">
-<meta name="viewport" content="width=device-width"><title>${escape(i18n.t("labels:title"))}</title>
-<style>${renderStyles(stock)}</style></head><body>${sheets.join("")}</body></html>`;
+  return renderHtmlPage({
+    title: i18n.t("labels:title"),
+    styles: renderStyles(stock),
+    body: sheets.join(""),
+  });
 }

@@ -4,11 +4,8 @@ import { parseLabelCode } from "@/domain/labels/labelCode";
 import { listSowingsOfWeek, sortForLabeling } from "@/domain/labels/trayLabels";
 import { selectToday } from "@/store/clock/todaySlice";
 import { selectOpenPlantings, selectPlantingById } from "@/store/plantings/plantingSelectors";
+import { selectFirstWeekday } from "@/store/settings/settingsSelectors";
 import type { RootState } from "@/store/storeTypes";
-
-function selectFirstWeekday(state: RootState): number {
-  return state.settings.firstWeekday;
-}
 
 const selectSortedPlantings = createSelector(
   [selectOpenPlantings, selectToday, selectFirstWeekday],

@@ -19,6 +19,7 @@ import {
   describeShortage,
   getProductName,
 } from "@/i18n/workSheetText";
+import { renderHtmlPage } from "@/store/printing/renderHtmlPage";
 
 interface PageOptions {
   today: LocalDate;
@@ -111,13 +112,12 @@ function renderDay({ date, jobs, packingLists }: WorkDay, options: PageOptions):
 
 /** Returns a self-contained HTML page. */
 export function renderWorkSheetPage({ overdueJobs, days }: WorkSheet, options: PageOptions): string {
-  const title = escape(i18n.t("workSheet:title"));
+  const title = i18n.t("workSheet:title");
   const overdue = renderJobTable(i18n.t("steps:overdue"), overdueJobs, options);
   const boundaryDates = new Set([days[0], days.at(-1)].flatMap((day) => day?.date ?? []));
   const dateRange = [...boundaryDates].map(options.formatters.formatDateWithYear).join(" – ");
   const daySections = days.filter(hasWork).map((day) => renderDay(day, options));
-  return `<!doctype html><html lang="en"><head><meta charset="utf-8">
-<meta name="viewport" content="width=device-width"><title>${title}</title><style>${STYLES}</style></head>
-<body><header><h1>${title}</h1><span>${escape(dateRange)}</span></header>
-${overdueJobs.length > 0 ? overdue : ""}${daySections.join("")}</body></html>`;
+  const header = `<header><h1>${escape(title)}</h1><span>${escape(dateRange)}</span></header>`;
+  const body = `${header}${overdueJobs.length > 0 ? overdue : ""}${daySections.join("")}`;
+  return renderHtmlPage({ title, styles: STYLES, body });
 }

@@ -13,23 +13,23 @@ function createStore(commitCount: number) {
     const change = buildPlantingChange({ id: String(index) }, { unknownField: index });
     store.commit({ accepted: acceptChanges(store.records, [change], TEST_NOW) });
   }
-  const reopen = () => openDataStore(directory, jest.fn());
-  return { directory, store, reopen, secondFilePath: path.join(directory, "data-000000002.json") };
+  const reopenDataStore = () => openDataStore(directory, jest.fn());
+  return { directory, store, reopenDataStore, secondFilePath: path.join(directory, "data-000000002.json") };
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 test("loads every record with its unknown fields after a snapshot has replaced the earlier files", () => {
-  const { directory, store, reopen } = createStore(SNAPSHOT_INTERVAL + 2);
+  const { directory, store, reopenDataStore } = createStore(SNAPSHOT_INTERVAL + 2);
   expect(fs.readdirSync(directory)).toHaveLength(2);
-  expect(reopen().records).toEqual(store.records);
+  expect(reopenDataStore().records).toEqual(store.records);
   expect(store.records.size).toBe(SNAPSHOT_INTERVAL + 2);
 });
 
 test("ignores the temporary file of an interrupted write", () => {
-  const { reopen, secondFilePath } = createStore(1);
+  const { reopenDataStore, secondFilePath } = createStore(1);
   fs.writeFileSync(`${secondFilePath}.123`, "{");
-  expect(reopen().records.size).toBe(1);
+  expect(reopenDataStore().records.size).toBe(1);
 });
 
 test.each([
@@ -41,25 +41,25 @@ test.each([
   ],
   ["a newer format", () => '{"formatVersion":2}', /formatVersion 2.*Update the companion/],
 ])("refuses %s and leaves it untouched", (_description, changeText, expectedMessage) => {
-  const { reopen, secondFilePath } = createStore(3);
+  const { reopenDataStore, secondFilePath } = createStore(3);
   const text = changeText(fs.readFileSync(secondFilePath, "utf8"));
   fs.writeFileSync(secondFilePath, text);
 
-  expect(reopen).toThrow(expectedMessage);
+  expect(reopenDataStore).toThrow(expectedMessage);
   expect(fs.readFileSync(secondFilePath, "utf8")).toBe(text);
 });
 
 test("refuses a directory with a missing file", () => {
-  const { reopen, secondFilePath } = createStore(3);
+  const { reopenDataStore, secondFilePath } = createStore(3);
   fs.rmSync(secondFilePath);
-  expect(reopen).toThrow(/000002\.json is damaged or missing/);
+  expect(reopenDataStore).toThrow(/000002\.json is damaged or missing/);
 });
 
 test("rejects a short write and leaves no file", () => {
-  const { store, reopen } = createStore(1);
+  const { store, reopenDataStore } = createStore(1);
   jest.spyOn(fs, "writeSync").mockReturnValueOnce(0);
   expect(() => store.commit({ weightUnit: "oz" })).toThrow(/Wrote 0 of/);
-  expect(reopen().getSequenceNumber()).toBe(1);
+  expect(reopenDataStore().getSequenceNumber()).toBe(1);
 });
 
 test("answers 500 to a sync that cannot be written, changes nothing, and accepts the retry", async () => {

@@ -6,7 +6,7 @@ import { buildPlanting } from "@/test/support/builders";
 const TODAY = "2026-09-01";
 const TIMINGS = pickTimings(buildPlanting().varietySnapshot);
 
-function buildHarvested(ageDays: number, daysToHarvest: number) {
+function buildHarvestedPlanting(ageDays: number, daysToHarvest: number) {
   const date = addDays(TODAY, -ageDays);
   return buildPlanting({
     plantDate: addDays(date, -daysToHarvest),
@@ -16,18 +16,23 @@ function buildHarvested(ageDays: number, daysToHarvest: number) {
 
 describe("listRecentDaysToHarvest", () => {
   test("takes the five latest harvests", () => {
-    const plantings = [6, 1, 5, 2, 4, 3].map((ageDays) => buildHarvested(ageDays, 10 + ageDays));
+    const plantings = [6, 1, 5, 2, 4, 3].map((ageDays) => buildHarvestedPlanting(ageDays, 10 + ageDays));
 
     expect(listRecentDaysToHarvest(plantings, TODAY)).toEqual([11, 12, 13, 14, 15]);
   });
 
   test("skips harvests older than 120 days", () => {
-    expect(listRecentDaysToHarvest([buildHarvested(120, 9), buildHarvested(121, 10)], TODAY)).toEqual([9]);
+    expect(
+      listRecentDaysToHarvest([buildHarvestedPlanting(120, 9), buildHarvestedPlanting(121, 10)], TODAY),
+    ).toEqual([9]);
   });
 
   test("skips uncut plantings and durations outside 1 to 60 days", () => {
     expect(
-      listRecentDaysToHarvest([buildPlanting(), buildHarvested(1, 0), buildHarvested(1, 61)], TODAY),
+      listRecentDaysToHarvest(
+        [buildPlanting(), buildHarvestedPlanting(1, 0), buildHarvestedPlanting(1, 61)],
+        TODAY,
+      ),
     ).toEqual([]);
   });
 });

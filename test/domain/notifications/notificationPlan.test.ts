@@ -18,12 +18,12 @@ function buildPlan(openPlantings, { now = TEST_NOW, ...settings } = {}) {
   });
 }
 
-function listOfKind(kind, plantings, options) {
+function listNotificationsOfKind(kind, plantings, options) {
   return buildPlan(plantings, options).upcoming.filter(({ content }) => content.kind === kind);
 }
 
 function listFireTimes(kind, plantings, options) {
-  return listOfKind(kind, plantings, options).map(({ fireAt }) => new Date(fireAt));
+  return listNotificationsOfKind(kind, plantings, options).map(({ fireAt }) => new Date(fireAt));
 }
 
 function buildSoakedPlanting(overrides) {
@@ -49,7 +49,7 @@ describe("digest", () => {
 
   test("mentions overdue jobs from the day after the first unchecked one", () => {
     const planting = buildPlanting({ completedEvents: { plant: "2026-09-01" } });
-    const digests = listOfKind("digest", [planting]);
+    const digests = listNotificationsOfKind("digest", [planting]);
     expect(digests.map(({ content }) => content.hasOverdueJobs)).toEqual([false, true, true, true]);
   });
 });
@@ -57,7 +57,7 @@ describe("digest", () => {
 describe("presoak reminder", () => {
   test("merges the plantings of one evening", () => {
     const plantings = [buildSoakedPlanting({ id: "a" }), buildSoakedPlanting({ id: "b" })];
-    expect(listOfKind("presoakReminder", plantings)).toMatchObject([
+    expect(listNotificationsOfKind("presoakReminder", plantings)).toMatchObject([
       {
         fireAt: toLocalInstant("2026-09-01", "18:00").toISOString(),
         target: { date: "2026-09-01", plantingIds: ["a", "b"] },
@@ -67,7 +67,7 @@ describe("presoak reminder", () => {
 
   test("is dropped once the presoak is checked", () => {
     const planting = buildSoakedPlanting({ completedEvents: { presoak: "2026-09-01" } });
-    expect(listOfKind("presoakReminder", [planting])).toEqual([]);
+    expect(listNotificationsOfKind("presoakReminder", [planting])).toEqual([]);
   });
 
   test("is due, not upcoming, within the minimum lead time", () => {
@@ -94,12 +94,12 @@ describe("tip", () => {
       buildSavedPlanting("09:00", { id: "second", plantDate: "2026-09-08" }),
       buildSavedPlanting("09:00", { id: "first" }),
     ];
-    expect(listOfKind("tip", series)).toMatchObject([{ target: { plantingIds: ["first"] } }]);
+    expect(listNotificationsOfKind("tip", series)).toMatchObject([{ target: { plantingIds: ["first"] } }]);
   });
 
   test("is limited to three pending", () => {
     const plantings = ["08:10", "08:20", "08:30", "08:40"].map((time) => buildSavedPlanting(time));
-    expect(listOfKind("tip", plantings)).toHaveLength(3);
+    expect(listNotificationsOfKind("tip", plantings)).toHaveLength(3);
   });
 
   test.each([
@@ -108,7 +108,7 @@ describe("tip", () => {
     ["imported history", buildSavedPlanting("09:00", { plantDate: "2026-03-01" })],
     ["a variety without tips", buildSavedPlanting("09:00", { varietyId: "broccoli" })],
   ])("is not planned for %s", (_name, planting) => {
-    expect(listOfKind("tip", [planting])).toEqual([]);
+    expect(listNotificationsOfKind("tip", [planting])).toEqual([]);
   });
 });
 

@@ -99,31 +99,32 @@ describe("shiftOpenEvents", () => {
 });
 
 describe("a presoak", () => {
-  const buildSoaked = (presoakHours) => buildPlanting({ plantDate: "2026-09-04", timings: { presoakHours } });
+  const buildPresoakPlanting = (presoakHours) =>
+    buildPlanting({ plantDate: "2026-09-04", timings: { presoakHours } });
 
   test.each([
     [12, "2026-09-01"],
     [13, "2026-09-02"],
   ])("of %d hours that starts on 2026-09-01 moves the planting date to %s", (presoakHours, expectedDate) => {
-    expect(startPresoak(buildSoaked(presoakHours), new Date(2026, 8, 1, 23, 45)).plantDate).toBe(
+    expect(startPresoak(buildPresoakPlanting(presoakHours), new Date(2026, 8, 1, 23, 45)).plantDate).toBe(
       expectedDate,
     );
   });
 
   test("moves no date when its event is checked", () => {
-    expect(checkEvent(buildSoaked(8), "presoak", "2026-09-03")).toMatchObject({
+    expect(checkEvent(buildPresoakPlanting(8), "presoak", "2026-09-03")).toMatchObject({
       plantDate: "2026-09-04",
       presoakStartedAt: "2026-09-03",
     });
   });
 
   test("is forgotten when its event is unchecked", () => {
-    const soaking = checkEvent(buildSoaked(8), "presoak", "2026-09-03");
+    const soaking = checkEvent(buildPresoakPlanting(8), "presoak", "2026-09-03");
     expect(uncheckEvent(soaking, "presoak").presoakStartedAt).toBeUndefined();
   });
 
   test("cannot start after the plant event is done", () => {
-    expect(canStartPresoak(checkEvent(buildSoaked(8), "plant", "2026-09-04"))).toBe(false);
+    expect(canStartPresoak(checkEvent(buildPresoakPlanting(8), "plant", "2026-09-04"))).toBe(false);
   });
 });
 

@@ -156,7 +156,7 @@ describe("responses", () => {
     notification: { date, request: { identifier: RECORD.id, content: { data } } },
   });
 
-  function subscribe() {
+  function subscribeToResponses() {
     const listener = jest.fn();
     const remove = jest.fn();
     Notifications.addNotificationResponseReceivedListener.mockReturnValue({ remove });
@@ -168,7 +168,7 @@ describe("responses", () => {
   test("delivers the response that launched the app, and clears it", () => {
     Notifications.getLastNotificationResponse.mockReturnValue(createResponse());
 
-    const { listener } = subscribe();
+    const { listener } = subscribeToResponses();
 
     expect(listener).toHaveBeenCalledWith({
       notificationId: RECORD.id,
@@ -180,7 +180,7 @@ describe("responses", () => {
 
   test("delivers the launch response once when it also arrives as an event", () => {
     Notifications.getLastNotificationResponse.mockReturnValue(createResponse());
-    const { listener, emitResponse } = subscribe();
+    const { listener, emitResponse } = subscribeToResponses();
 
     emitResponse(createResponse());
 
@@ -188,7 +188,7 @@ describe("responses", () => {
   });
 
   test("delivers a response to a later notification that reuses an identifier", () => {
-    const { listener, emitResponse } = subscribe();
+    const { listener, emitResponse } = subscribeToResponses();
 
     emitResponse(createResponse({ date: 1 }));
     emitResponse(createResponse({ date: 2 }));
@@ -197,7 +197,7 @@ describe("responses", () => {
   });
 
   test("reports the Done action and dismisses its notification", () => {
-    const { listener, emitResponse } = subscribe();
+    const { listener, emitResponse } = subscribeToResponses();
 
     emitResponse(createResponse({ actionIdentifier: "done" }));
 
@@ -206,7 +206,7 @@ describe("responses", () => {
   });
 
   test("ignores a response without a valid target", () => {
-    const { listener, emitResponse } = subscribe();
+    const { listener, emitResponse } = subscribeToResponses();
 
     emitResponse(createResponse({ data: { date: "tomorrow" } }));
 
@@ -214,7 +214,7 @@ describe("responses", () => {
   });
 
   test("removes the subscription on unsubscribe", () => {
-    const { remove, unsubscribe } = subscribe();
+    const { remove, unsubscribe } = subscribeToResponses();
 
     unsubscribe();
 

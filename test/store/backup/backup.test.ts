@@ -31,9 +31,10 @@ function readText(text, byteCount = text.length) {
 }
 
 const createBackup = async (options) => readText(await exportText(await createTestStore(options)));
-const restore = (store, backup, keys = []) =>
+const dispatchRestore = (store, backup, keys = []) =>
   store.dispatch(restoreBackup(backup, { broughtBackKeys: new Set(keys), restoresSettings: true }));
-const getData = (store) => ["settings", ...USER_COLLECTION_NAMES].map((name) => store.getState()[name]);
+const getRestorableState = (store) =>
+  ["settings", ...USER_COLLECTION_NAMES].map((name) => store.getState()[name]);
 const getPlanting = (store) => store.getState().plantings.get("planting-1");
 
 async function preparePlantingRestore(backupFields, localFields) {
@@ -56,8 +57,8 @@ test("a backup restored into an empty app gives the same data", async () => {
         settings: { theme: "green", rackSlotCount: 24 },
       });
       const { store } = await createTestStore();
-      restore(store, await readText(await exportText(source)));
-      expect(getData(store)).toEqual(getData(source.store));
+      dispatchRestore(store, await readText(await exportText(source)));
+      expect(getRestorableState(store)).toEqual(getRestorableState(source.store));
     }),
     { numRuns: 15 },
   );
@@ -75,8 +76,8 @@ test("restoring twice merges the error log once", async () => {
   source.store.dispatch(logError(new Error("disk full"), "Writing storage"));
   const backup = await readText(await exportText(source));
   const { store } = await createTestStore();
-  restore(store, backup);
-  restore(store, backup);
+  dispatchRestore(store, backup);
+  dispatchRestore(store, backup);
   expect(store.getState().errorLog).toEqual(source.store.getState().errorLog);
 });
 
@@ -88,44 +89,45 @@ test.each([
     { updatedAt: backupUpdatedAt },
     { updatedAt: localUpdatedAt, trayCount: 2 },
   );
-  restore(store, backup);
+  dispatchRestore(store, backup);
   expect(getPlanting(store).trayCount).toBe(expectedTrayCount);
 });
 
 describe("a planting that was deleted since the backup", () => {
-  const prepare = () => preparePlantingRestore({ updatedAt: EARLIER }, { updatedAt: LATER, deleted: true });
+  const prepareRestore = () =>
+    preparePlantingRestore({ updatedAt: EARLIER }, { updatedAt: LATER, deleted: true });
 
   test("is listed in the preview", async () => {
-    const { backup, store } = await prepare();
+    const { backup, store } = await prepareRestore();
     expect(store.dispatch(previewRestore(backup)).entries).toMatchObject([{ outcome: "deletedSince" }]);
   });
 
   test("stays deleted by default", async () => {
-    const { backup, store } = await prepare();
-    restore(store, backup);
+    const { backup, store } = await prepareRestore();
+    dispatchRestore(store, backup);
     expect(getPlanting(store).deleted).toBe(true);
   });
 
   test("is newer than its tombstone once it is brought back", async () => {
-    const { backup, store } = await prepare();
-    restore(store, backup, ["plantings:planting-1"]);
+    const { backup, store } = await prepareRestore();
+    dispatchRestore(store, backup, ["plantings:planting-1"]);
     expect([getPlanting(store).deleted, getPlanting(store).updatedAt > LATER]).toEqual([false, true]);
   });
 
   test("is deleted again by undo", async () => {
-    const { backup, store } = await prepare();
-    store.dispatch(undoRestore(restore(store, backup, ["plantings:planting-1"])));
+    const { backup, store } = await prepareRestore();
+    store.dispatch(undoRestore(dispatchRestore(store, backup, ["plantings:planting-1"])));
     expect(getPlanting(store).deleted).toBe(true);
   });
 });
 
 describe("a planting whose deletion has synced", () => {
-  async function prepare() {
+  async function prepareRestore() {
     const phone = await createSyncedPhone();
     const backup = await readText(await exportText(phone));
     phone.editPlanting({ deleted: true });
     await phone.sync();
-    return { phone, receipt: restore(phone.store, backup, ["plantings:planting-1"]) };
+    return { phone, receipt: dispatchRestore(phone.store, backup, ["plantings:planting-1"]) };
   }
 
   const listDeletedFlags = (phone) => [
@@ -134,13 +136,13 @@ describe("a planting whose deletion has synced", () => {
   ];
 
   test("stays on both devices after the next sync once it is brought back", async () => {
-    const { phone } = await prepare();
+    const { phone } = await prepareRestore();
     await phone.sync();
     expect(listDeletedFlags(phone)).toEqual([false, false]);
   });
 
   test("is deleted on both devices again when the restore is undone after a sync", async () => {
-    const { phone, receipt } = await prepare();
+    const { phone, receipt } = await prepareRestore();
     await phone.sync();
     phone.store.dispatch(undoRestore(receipt));
     await phone.sync();
@@ -150,7 +152,7 @@ describe("a planting whose deletion has synced", () => {
 
 test("undo keeps an answer to the notification prompt that followed the restore", async () => {
   const { store } = await createTestStore();
-  const receipt = restore(store, await createBackup());
+  const receipt = dispatchRestore(store, await createBackup());
   store.dispatch(settingsChanged({ hasAnsweredNotificationPrompt: true }));
   store.dispatch(undoRestore(receipt));
   expect(store.getState().settings.hasAnsweredNotificationPrompt).toBe(true);
@@ -159,7 +161,7 @@ test("undo keeps an answer to the notification prompt that followed the restore"
 test("restoring resets since", async () => {
   const { store } = await createTestStore();
   store.dispatch(dataChanged({ sync: { since: LATER } }));
-  restore(store, await createBackup());
+  dispatchRestore(store, await createBackup());
   expect(store.getState().sync.since).toBeNull();
 });
 
@@ -168,7 +170,7 @@ test("a restored variety is renamed when another has its name", async () => {
     records: { customVarieties: [buildCustomVariety({ id: "other", name: "GARDEN MIX" })] },
   });
   const { store } = await createTestStore({ records: { customVarieties: [buildCustomVariety()] } });
-  restore(store, backup);
+  dispatchRestore(store, backup);
   expect(store.getState().customVarieties.get("other").name).toBe("GARDEN MIX (copy)");
 });
 
@@ -183,9 +185,9 @@ describe("restoring a newer and an unknown planting", () => {
 
   test("undo returns exactly the previous data, without tombstones", async () => {
     const { store } = await createTestStore(LOCAL_OPTIONS);
-    const initialData = getData(store);
-    store.dispatch(undoRestore(restore(store, await createBackup(BACKUP_OPTIONS))));
-    expect(getData(store)).toEqual(initialData);
+    const initialData = getRestorableState(store);
+    store.dispatch(undoRestore(dispatchRestore(store, await createBackup(BACKUP_OPTIONS))));
+    expect(getRestorableState(store)).toEqual(initialData);
   });
 
   test("an interruption at any write leaves the old data or the new", async () => {
@@ -194,15 +196,15 @@ describe("restoring a newer and an unknown planting", () => {
     let isStored = false;
     for (let keyCount = 0; !isStored; keyCount += 1) {
       const { store, services } = await createTestStore(LOCAL_OPTIONS);
-      const initialData = getData(store);
+      const initialData = getRestorableState(store);
       services.storage.interruptAfter(keyCount);
-      restore(store, backup);
+      dispatchRestore(store, backup);
       isStored = await store.dispatch(flushStorage());
 
-      const reopenedData = getData(await reopenStore(services));
+      const reopenedData = getRestorableState(await reopenStore(services));
       const isRestored = !isDeepStrictEqual(reopenedData, initialData);
       outcomes.add(isRestored);
-      expect(reopenedData).toEqual(isRestored || isStored ? getData(store) : initialData);
+      expect(reopenedData).toEqual(isRestored || isStored ? getRestorableState(store) : initialData);
     }
     expect([...outcomes]).toEqual([false, true]);
   });

@@ -39,7 +39,7 @@ async function getRadishInsights(...storeArguments: Parameters<typeof createStor
 }
 
 /** Radish at 100 g of seed a tray, with as many trays as `outcomes` account for. */
-function buildFinished(plantDate: string, outcomes: Partial<Planting>, purchaseId?: string) {
+function buildFinishedPlanting(plantDate: string, outcomes: Partial<Planting>, purchaseId?: string) {
   const firstCuts = outcomes.harvests?.filter((harvest) => !harvest.isSecondCut) ?? [];
   const trayCount = sumBy([...firstCuts, ...(outcomes.losses ?? [])], (outcome) => outcome.trayCount);
   return buildSowing(plantDate, trayCount, purchaseId, outcomes);
@@ -47,7 +47,7 @@ function buildFinished(plantDate: string, outcomes: Partial<Planting>, purchaseI
 
 describe("without harvests", () => {
   test("a growing or deleted planting gives no figures", async () => {
-    const deleted = buildFinished("2026-08-01", {
+    const deleted = buildFinishedPlanting("2026-08-01", {
       harvests: [buildHarvest("2026-08-10", 1, 300)],
       deleted: true,
     });
@@ -61,7 +61,7 @@ describe("without harvests", () => {
   });
 
   test("a variety with only losses has a loss rate and no other figure", async () => {
-    const planting = buildFinished("2026-08-01", { losses: [buildLoss("2026-08-05", 2)] });
+    const planting = buildFinishedPlanting("2026-08-01", { losses: [buildLoss("2026-08-05", 2)] });
     expect(await getRadishInsights([planting], [buildPurchase("A", { price: 20 })])).toMatchObject({
       losses: { rate: 1, plantingCount: 1 },
       trayYield: undefined,
@@ -72,7 +72,7 @@ describe("without harvests", () => {
 });
 
 describe("harvest by week", () => {
-  const planting = buildFinished("2026-07-01", {
+  const planting = buildFinishedPlanting("2026-07-01", {
     harvests: [
       buildHarvest("2026-07-12", 1, 999),
       buildHarvest("2026-07-13", 1, 100),
@@ -94,7 +94,7 @@ describe("harvest by week", () => {
   });
 
   test("counts an unweighed cut as trays only", async () => {
-    const unweighed = buildFinished("2026-08-02", { harvests: [buildHarvest("2026-08-11", 3)] });
+    const unweighed = buildFinishedPlanting("2026-08-02", { harvests: [buildHarvest("2026-08-11", 3)] });
     expect((await getSummary([planting, unweighed])).harvest).toMatchObject({
       grams: 670,
       trayCount: 7,
@@ -104,7 +104,9 @@ describe("harvest by week", () => {
   });
 
   test("groups 105 weeks into 35 buckets of 3", async () => {
-    const oldPlanting = buildFinished("2024-08-25", { harvests: [buildHarvest("2024-09-03", 1, 250)] });
+    const oldPlanting = buildFinishedPlanting("2024-08-25", {
+      harvests: [buildHarvest("2024-09-03", 1, 250)],
+    });
     const { harvest } = await getSummary([oldPlanting], "allTime");
     expect(harvest.weeksPerBucket).toBe(3);
     expect(harvest.buckets).toHaveLength(35);
@@ -141,11 +143,14 @@ describe("harvest by week", () => {
 
 describe("yield per tray", () => {
   const plantings = [
-    buildFinished("2026-08-01", {
+    buildFinishedPlanting("2026-08-01", {
       harvests: [buildHarvest("2026-08-10", 2, 600), buildHarvest("2026-08-17", 2, 150, true)],
     }),
-    buildFinished("2026-08-02", { harvests: [buildHarvest("2026-08-11", 2, 450)], trayAreaRatio: 0.5 }),
-    buildFinished("2026-08-03", { harvests: [buildHarvest("2026-08-12", 5)] }),
+    buildFinishedPlanting("2026-08-02", {
+      harvests: [buildHarvest("2026-08-11", 2, 450)],
+      trayAreaRatio: 0.5,
+    }),
+    buildFinishedPlanting("2026-08-03", { harvests: [buildHarvest("2026-08-12", 5)] }),
   ];
 
   test("divides weighed first cuts by their area: 1,050 g over 3 trays of 1020", async () => {
@@ -171,11 +176,11 @@ describe("yield per tray", () => {
 describe("days to harvest", () => {
   test("is the median of the first cuts, weighed or not", async () => {
     const plantings = [
-      buildFinished("2026-08-01", {
+      buildFinishedPlanting("2026-08-01", {
         harvests: [buildHarvest("2026-08-10", 1), buildHarvest("2026-08-25", 1)],
       }),
-      buildFinished("2026-08-02", { harvests: [buildHarvest("2026-08-13", 1, 300)] }),
-      buildFinished("2026-08-03", { harvests: [buildHarvest("2026-08-23", 1)] }),
+      buildFinishedPlanting("2026-08-02", { harvests: [buildHarvest("2026-08-13", 1, 300)] }),
+      buildFinishedPlanting("2026-08-03", { harvests: [buildHarvest("2026-08-23", 1)] }),
     ];
     expect((await getRadishInsights(plantings)).timing).toEqual({ medianDays: 11, plantingCount: 3 });
   });
@@ -185,7 +190,9 @@ describe("days to harvest", () => {
     ["on its planting date", "2026-07-14", "2026-07-14"],
   ])("omits a planting that was first cut %s", async (_name, plantDate, firstCutDate) => {
     const harvests = [buildHarvest(firstCutDate, 1), buildHarvest("2026-07-15", 1)];
-    expect((await getRadishInsights([buildFinished(plantDate, { harvests })])).timing).toBeUndefined();
+    expect(
+      (await getRadishInsights([buildFinishedPlanting(plantDate, { harvests })])).timing,
+    ).toBeUndefined();
   });
 
   test.each([
@@ -200,11 +207,11 @@ describe("days to harvest", () => {
 
 test("the loss rate is lost trays over cut and lost trays, with the main reason first", async () => {
   const plantings = [
-    buildFinished("2026-08-01", {
+    buildFinishedPlanting("2026-08-01", {
       harvests: [buildHarvest("2026-08-10", 6), buildHarvest("2026-08-17", 6, 90, true)],
       losses: [buildLoss("2026-08-05", 1, "pests")],
     }),
-    buildFinished("2026-08-02", { losses: [buildLoss("2026-08-06", 2)] }),
+    buildFinishedPlanting("2026-08-02", { losses: [buildLoss("2026-08-06", 2)] }),
     buildSowing("2026-08-25", 9, undefined, { losses: [buildLoss("2026-08-29", 1)] }),
   ];
   expect((await getSummary(plantings)).losses).toEqual({
@@ -222,10 +229,14 @@ test("the loss rate is lost trays over cut and lost trays, with the main reason 
 describe("seed cost", () => {
   // A tray's seed costs 2 from lot A, 4 from lot B, and 3 without a lot.
   const purchases = [buildPurchase("A", { price: 20 }), buildPurchase("B", { price: 40 })];
-  const weighed = buildFinished("2026-08-01", { harvests: [buildHarvest("2026-08-10", 2, 800)] }, "A");
-  const unweighed = buildFinished("2026-08-02", { harvests: [buildHarvest("2026-08-11", 2)] }, "A");
-  const lost = buildFinished("2026-08-03", { losses: [buildLoss("2026-08-06", 1)] }, "B");
-  const withoutLot = buildFinished("2026-08-04", { harvests: [buildHarvest("2026-08-13", 1, 200)] });
+  const weighed = buildFinishedPlanting(
+    "2026-08-01",
+    { harvests: [buildHarvest("2026-08-10", 2, 800)] },
+    "A",
+  );
+  const unweighed = buildFinishedPlanting("2026-08-02", { harvests: [buildHarvest("2026-08-11", 2)] }, "A");
+  const lost = buildFinishedPlanting("2026-08-03", { losses: [buildLoss("2026-08-06", 1)] }, "B");
+  const withoutLot = buildFinishedPlanting("2026-08-04", { harvests: [buildHarvest("2026-08-13", 1, 200)] });
   const cutTwice = { ...weighed, harvests: [...weighed.harvests, buildHarvest("2026-08-20", 2, 200, true)] };
 
   test.each([
@@ -252,7 +263,7 @@ describe("seed cost", () => {
 });
 
 test("names another device's custom variety from its snapshot", async () => {
-  const planting = buildFinished("2026-08-01", { harvests: [buildHarvest("2026-08-10", 1, 300)] });
+  const planting = buildFinishedPlanting("2026-08-01", { harvests: [buildHarvest("2026-08-10", 1, 300)] });
   const varietySnapshot = { ...planting.varietySnapshot, name: "House mix" };
   const store = await createStore([{ ...planting, varietyId: "elsewhere", varietySnapshot }]);
   expect(selectVarietyInsightsList(store.getState(), "year")).toMatchObject([
@@ -263,7 +274,7 @@ test("names another device's custom variety from its snapshot", async () => {
 test("checking a step does not compute the summary again", async () => {
   const store = await createStore([
     buildPlanting(),
-    buildFinished("2026-08-01", { losses: [buildLoss("2026-08-05", 1)] }),
+    buildFinishedPlanting("2026-08-01", { losses: [buildLoss("2026-08-05", 1)] }),
   ]);
   const summary = selectOutcomeSummary(store.getState(), "eightWeeks");
   store.dispatch(checkEvents([{ plantingId: "planting-1", type: "plant" }]));

@@ -118,13 +118,13 @@ test("a corrected lot number reaches the lot's plantings, and Undo restores it",
 });
 
 describe("a lot's trace", () => {
-  const allocate = (customerName: string, deliveryDate: string) => ({
+  const buildAllocation = (customerName: string, deliveryDate: string) => ({
     allocations: [{ orderId: "order", customerName, deliveryDate, grams: 100 }],
   });
   const plantings = [
-    buildSowing("2026-08-10", 9, "A", allocate("Deli", "2026-08-19")),
-    buildSowing("2026-08-21", 2, "A", allocate("Cafe", "2026-08-30")),
-    buildSowing("2026-08-25", 1, "B", allocate("Cafe", "2026-09-03")),
+    buildSowing("2026-08-10", 9, "A", buildAllocation("Deli", "2026-08-19")),
+    buildSowing("2026-08-21", 2, "A", buildAllocation("Cafe", "2026-08-30")),
+    buildSowing("2026-08-25", 1, "B", buildAllocation("Cafe", "2026-09-03")),
   ];
 
   test("includes a planting that overdrew another lot, and its customer", async () => {

@@ -128,19 +128,17 @@ test("an added order changes no other order's allocated amount", () =>
         blends: [buildBlend()],
         varietyPreferences: PREFERENCES,
       });
-      const sumAllocated = ({ id }) =>
+      const sumOrderAllocations = ({ id }) =>
         sumAllocations(plan.getAllocations().filter(({ orderId }) => orderId === id));
       WEEK_INDEXES.forEach((weekIndex) => plan.acceptWeek(weekIndex));
-      const expectedAmounts = orders
-        .map(sumAllocated)
-        .map(({ grams, trayCount }) => ({
-          grams: expect.closeTo(grams),
-          trayCount: expect.closeTo(trayCount),
-        }));
+      const expectedAmounts = orders.map(sumOrderAllocations).map(({ grams, trayCount }) => ({
+        grams: expect.closeTo(grams),
+        trayCount: expect.closeTo(trayCount),
+      }));
 
       plan.store.dispatch(saveOrder({ ...addedOrder, id: "added" }));
 
-      expect(orders.map(sumAllocated)).toEqual(expectedAmounts);
+      expect(orders.map(sumOrderAllocations)).toEqual(expectedAmounts);
       expect(selectOutdatedRequirements(plan.store.getState())).toEqual([]);
     }),
     { numRuns: 40 },
