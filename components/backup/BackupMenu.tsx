@@ -5,7 +5,7 @@ import { AppText } from "@/components/common/AppText";
 import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { EmptyState } from "@/components/common/EmptyState";
+import { FileIntroduction } from "@/components/common/FileIntroduction";
 import { Header } from "@/components/common/Header";
 import { ListRow } from "@/components/common/ListRow";
 import { ProgressBar } from "@/components/common/ProgressBar";
@@ -13,7 +13,6 @@ import { Screen } from "@/components/common/Screen";
 import { useGuardedTask } from "@/components/hooks/useGuardedTask";
 import { useServices } from "@/components/hooks/useServices";
 import { useAppDispatch } from "@/components/hooks/useStore";
-import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import { type Backup, BackupError } from "@/domain/backup/backupFile";
 import { readBackup, shareBackup } from "@/store/backup/backupThunks";
 
@@ -39,6 +38,11 @@ export function BackupMenu({ onBackupRead }: { onBackupRead: (backup: Backup) =>
     }
   }
 
+  function describeRefusal({ refusal, location }: BackupError): string {
+    const reason = t(`refusal.${refusal}`);
+    return location ? `${reason} ${t("refusal.location", { location })}` : reason;
+  }
+
   function saveBackup(): void {
     runTask(() => dispatch(shareBackup()), { context: "Sharing a backup", failureMessage: t("saveFailed") });
   }
@@ -50,25 +54,13 @@ export function BackupMenu({ onBackupRead }: { onBackupRead: (backup: Backup) =>
         <Button label={t("save")} icon="share-variant-outline" isDisabled={isRunning} onPress={saveBackup} />
       }
     >
-      {error === null ? (
-        <EmptyState
-          illustration={<SpotIllustration name="backup" />}
-          title={t("intro.title")}
-          message={t("intro.message")}
-        />
-      ) : (
-        <Banner
-          tone="danger"
-          title={t("refusal.title")}
-          message={[
-            t(`refusal.${error.refusal}`),
-            error.location && t("refusal.location", { location: error.location }),
-          ]
-            .join(" ")
-            .trim()}
-          onDismiss={() => setError(null)}
-        />
-      )}
+      <FileIntroduction
+        illustrationName="backup"
+        title={t("intro.title")}
+        message={t("intro.message")}
+        refusal={error && { title: t("refusal.title"), message: describeRefusal(error) }}
+        onDismissRefusal={() => setError(null)}
+      />
       {progress === null ? (
         <Card padding="rows">
           <ListRow

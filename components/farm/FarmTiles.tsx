@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { shallowEqual } from "react-redux";
 
 import { FarmTile } from "@/components/farm/FarmTile";
-import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppSelector } from "@/components/hooks/useStore";
 import { useAppNavigation } from "@/components/navigation/routes";
 import { selectFarmCounts } from "@/store/farm/farmSelectors";
@@ -12,7 +11,6 @@ import { selectFarmCounts } from "@/store/farm/farmSelectors";
 export function FarmTiles(): ReactElement {
   const { t } = useTranslation("farm");
   const navigation = useAppNavigation();
-  const { formatNumber } = useFormatters();
   const {
     orderCount,
     dueDeliveryCount,
@@ -26,14 +24,13 @@ export function FarmTiles(): ReactElement {
   function describeSowingPlan(): string {
     if (orderCount === 0) return t("sowingPlan.purpose");
     if (shortfallCount > 0) return t("sowingPlan.shortfalls", { count: shortfallCount });
-    return t("sowingPlan.toSow", { count: trayToSowCount, amount: formatNumber(trayToSowCount) });
+    return t("sowingPlan.toSow", { count: trayToSowCount });
   }
 
   function describeRack(): string {
-    const amount = formatNumber(usedSlotCount);
     return slotCount === null
-      ? t("rack.inUse", { count: usedSlotCount, amount })
-      : t("rack.ofCapacity", { count: slotCount, amount, capacity: formatNumber(slotCount) });
+      ? t("rack.inUse", { count: usedSlotCount })
+      : t("rack.ofCapacity", { count: slotCount, usedCount: usedSlotCount });
   }
 
   return (

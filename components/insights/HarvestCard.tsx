@@ -8,7 +8,6 @@ import { Divider } from "@/components/common/Divider";
 import { ListRow } from "@/components/common/ListRow";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import { HarvestChart } from "@/components/insights/HarvestChart";
-import { useInsightText } from "@/components/insights/useInsightText";
 import type { OutcomeSummary } from "@/domain/insights/insights";
 import type { InsightPeriod } from "@/domain/insights/period";
 
@@ -22,7 +21,6 @@ export function HarvestCard({
 }): ReactElement {
   const { t } = useTranslation("insights");
   const { formatWeight, formatDateWithYear } = useFormatters();
-  const { getCountOptions } = useInsightText();
   const { buckets, weeksPerBucket } = summary.harvest;
   return (
     <Card padding="none" className="px-4 pt-4">
@@ -36,7 +34,7 @@ export function HarvestCard({
             <ListRow
               key={startDate}
               title={t("harvest.bucket", { count: weeksPerBucket, date: formatDateWithYear(startDate) })}
-              subtitle={t("harvest.traysCut", getCountOptions(trayCount))}
+              subtitle={t("harvest.traysCut", { count: trayCount })}
               value={grams > 0 ? formatWeight(grams) : undefined}
             />
           ))}

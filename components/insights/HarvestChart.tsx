@@ -9,6 +9,7 @@ import { useFormatters } from "@/components/hooks/useFormatters";
 import { useInsightText } from "@/components/insights/useInsightText";
 import type { OutcomeSummary } from "@/domain/insights/insights";
 import type { InsightPeriod } from "@/domain/insights/period";
+import { joinDetails } from "@/i18n/joinDetails";
 
 /** From this loss rate on, the tag has the warning tone. */
 const HIGH_LOSS_RATE = 0.1;
@@ -29,7 +30,7 @@ export function HarvestChart({
 }: HarvestChartProps): ReactElement {
   const { t } = useTranslation("insights");
   const { formatWeight, formatShortDate, formatDateWithYear } = useFormatters();
-  const { describeBasis, formatLossRate, getCountOptions } = useInsightText();
+  const { describeBasis, formatLossRate } = useInsightText();
   const { buckets, weeksPerBucket, plantingCount, weighedPlantingCount } = harvest;
   const isWeighed = weighedPlantingCount > 0;
   const unweighedCount = plantingCount - weighedPlantingCount;
@@ -37,7 +38,7 @@ export function HarvestChart({
   const chartTitle = t("harvest.chart", { count: weeksPerBucket });
 
   function formatAmount({ grams, trayCount }: { grams: number; trayCount: number }): string {
-    return isWeighed ? formatWeight(grams) : t("harvest.traysCut", getCountOptions(trayCount));
+    return isWeighed ? formatWeight(grams) : t("harvest.traysCut", { count: trayCount });
   }
 
   const bars = buckets.map((bucket, index): ChartBar => {
@@ -52,7 +53,7 @@ export function HarvestChart({
   const notes = [
     weeksPerBucket > 1 && chartTitle,
     describeBasis(isWeighed ? weighedPlantingCount : plantingCount),
-    isWeighed && unweighedCount > 0 && t("harvest.unweighed", getCountOptions(unweighedCount)),
+    isWeighed && unweighedCount > 0 && t("harvest.unweighed", { count: unweighedCount }),
     !isWeighed && t("harvest.noWeights"),
   ];
 
@@ -85,7 +86,7 @@ export function HarvestChart({
             height={isCompact ? COMPACT_PLOT_HEIGHT : PLOT_HEIGHT}
           />
           <AppText variant="caption" color="textMuted">
-            {notes.filter(Boolean).join(" · ")}
+            {joinDetails(notes)}
           </AppText>
         </>
       )}

@@ -9,12 +9,13 @@ import { ProgressBar } from "@/components/common/ProgressBar";
 import { useInsightText } from "@/components/insights/useInsightText";
 import { useAppNavigation } from "@/components/navigation/routes";
 import type { LossStatistics } from "@/domain/insights/lossStatistics";
+import { joinDetails } from "@/i18n/joinDetails";
 
 /** Renders nothing when no tray was lost. */
 export function LossReasonsCard({ losses }: { losses: LossStatistics | undefined }): ReactElement | null {
   const { t } = useTranslation(["insights", "steps"]);
   const navigation = useAppNavigation();
-  const { describeBasis, describeLossShare, getCountOptions } = useInsightText();
+  const { describeBasis, describeLossShare } = useInsightText();
   if (!losses || losses.lostTrayCount === 0) return null;
   return (
     <Card padding="none" className="gap-2.5 px-4 pb-1 pt-4">
@@ -23,7 +24,7 @@ export function LossReasonsCard({ losses }: { losses: LossStatistics | undefined
           {t("losses.reasons")}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {`${describeLossShare(losses)} · ${describeBasis(losses.plantingCount)}`}
+          {joinDetails([describeLossShare(losses), describeBasis(losses.plantingCount)])}
         </AppText>
       </View>
       {losses.reasons.map(({ reason, trayCount }) => (
@@ -33,7 +34,7 @@ export function LossReasonsCard({ losses }: { losses: LossStatistics | undefined
               {t(`steps:lossReason.${reason}`)}
             </AppText>
             <AppText variant="caption" color="textMuted">
-              {t("losses.trays", getCountOptions(trayCount))}
+              {t("losses.trays", { count: trayCount })}
             </AppText>
           </View>
           <ProgressBar

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,12 +8,14 @@ import { Chip } from "@/components/common/Chip";
 import { ChipRow } from "@/components/common/ChipRow";
 import { EmptyState } from "@/components/common/EmptyState";
 import { SearchField } from "@/components/common/SearchField";
+import { SearchResultList } from "@/components/common/SearchResultList";
 import { Sheet } from "@/components/common/Sheet";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import type { PlantingSelection } from "@/components/labels/usePlantingSelection";
 import { ProductPicture } from "@/components/orders/ProductPicture";
 import type { Planting } from "@/domain/plantings/planting";
 import { searchPlantings } from "@/domain/trays/plantingSearch";
+import { joinDetails } from "@/i18n/joinDetails";
 
 interface PlantingChoiceSheetProps {
   selection: PlantingSelection;
@@ -28,13 +29,11 @@ export function PlantingChoiceSheet({ selection, onClose }: PlantingChoiceSheetP
   const matches = searchPlantings(selection.candidates, query);
 
   function renderRow({ item: planting }: { item: Planting }): ReactElement {
-    const details = [
+    const details = joinDetails([
       formatDate(planting.plantDate),
       t("steps:trayCount", { count: planting.trayCount }),
       planting.trayLabel,
-    ]
-      .filter(Boolean)
-      .join(" · ");
+    ]);
     return (
       <CheckboxRow
         title={planting.varietySnapshot.name}
@@ -54,13 +53,11 @@ export function PlantingChoiceSheet({ selection, onClose }: PlantingChoiceSheetP
       onClose={onClose}
       footer={<Button label={t("plantings.done", { count: selection.plantings.length })} onPress={onClose} />}
     >
-      <FlashList
+      <SearchResultList
+        searchKey={query}
         data={matches}
         keyExtractor={(planting) => planting.id}
         renderItem={renderRow}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-1.5 pb-1">
             <SearchField label={t("plantings.search")} value={query} onChangeText={setQuery} />

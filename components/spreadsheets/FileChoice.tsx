@@ -1,16 +1,14 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/components/common/Banner";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { EmptyState } from "@/components/common/EmptyState";
+import { FileIntroduction } from "@/components/common/FileIntroduction";
 import { Header } from "@/components/common/Header";
 import { ListRow } from "@/components/common/ListRow";
 import { Screen } from "@/components/common/Screen";
 import { useGuardedTask } from "@/components/hooks/useGuardedTask";
 import { useServices } from "@/components/hooks/useServices";
-import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import { SpreadsheetError, type Table } from "@/domain/spreadsheets/table";
 import { describeRefusal } from "@/store/spreadsheets/importText";
 import { readTable } from "@/store/spreadsheets/importThunks";
@@ -46,20 +44,13 @@ export function FileChoice({ onTableRead }: { onTableRead: (table: Table) => voi
         />
       }
     >
-      {error === null ? (
-        <EmptyState
-          illustration={<SpotIllustration name="spreadsheet" />}
-          title={t("import.introTitle")}
-          message={t("import.introMessage")}
-        />
-      ) : (
-        <Banner
-          tone="danger"
-          title={t("refusal.title")}
-          message={describeRefusal(error)}
-          onDismiss={() => setError(null)}
-        />
-      )}
+      <FileIntroduction
+        illustrationName="spreadsheet"
+        title={t("import.introTitle")}
+        message={t("import.introMessage")}
+        refusal={error && { title: t("refusal.title"), message: describeRefusal(error) }}
+        onDismissRefusal={() => setError(null)}
+      />
       <Card padding="rows">
         <ListRow
           icon="sprout-outline"

@@ -21,6 +21,7 @@ import { SyncProgressCard } from "@/components/sync/SyncProgressCard";
 import { SyncStatusCard } from "@/components/sync/SyncStatusCard";
 import { SyncSummaryCard } from "@/components/sync/SyncSummaryCard";
 import type { SyncRun } from "@/components/sync/useSyncRun";
+import { WifiNotice } from "@/components/sync/WifiNotice";
 import { formatDesktopAddress } from "@/domain/sync/desktopAddress";
 import type { DesktopAddress } from "@/domain/sync/syncState";
 import { unpairDesktop } from "@/store/sync/pairing";
@@ -70,6 +71,7 @@ export function PairedView({ desktop, syncRun, onStartPairing }: PairedViewProps
         )
       }
     >
+      {!isRunning && result === undefined && <WifiNotice />}
       {failure && <FailureBanner failure={failure} onTryAnyway={() => startSync(true)} />}
       {failedSync?.record && <InvalidRecordCard record={failedSync.record} />}
       <SyncStatusCard isRunning={isRunning} hasFailed={failure !== undefined} />

@@ -18,6 +18,7 @@ import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import { FailureBanner } from "@/components/sync/FailureBanner";
 import { PairingScanSheet } from "@/components/sync/PairingScanSheet";
 import { ReplacedVersionList } from "@/components/sync/ReplacedVersionList";
+import { WifiNotice } from "@/components/sync/WifiNotice";
 import { useAppearance } from "@/components/theme/useAppearance";
 import { DEFAULT_DESKTOP_PORT, parseDesktopAddress } from "@/domain/sync/desktopAddress";
 import { pairingFormSchema } from "@/domain/sync/pairingForm";
@@ -93,7 +94,12 @@ export function PairingView({ currentAddress, onPaired, onCancel }: PairingViewP
         <FailureBanner failure={failure} onTryAnyway={() => submitForm(true)} />
       ) : (
         <View className="gap-3 pb-2">
-          <View className="items-center">{!isLargeText && <SpotIllustration name="sync" />}</View>
+          <WifiNotice />
+          {!isLargeText && (
+            <View className="items-center">
+              <SpotIllustration name="sync" />
+            </View>
+          )}
           <CenteredMessage title={t("intro.title")} message={t("intro.message")} />
         </View>
       )}

@@ -65,6 +65,19 @@ describe("Calendar", () => {
     expect(screen.getByText("2 jobs left today")).toBeOnTheScreen();
   });
 
+  test("the summary counts a ready tray as growing", async () => {
+    await renderCalendar([
+      buildPlanting({ id: "lit", trayCount: 3, completedEvents: LIT_EVENTS }),
+      buildPlanting({
+        id: "ready",
+        trayCount: 2,
+        plantDate: "2026-08-24",
+        completedEvents: { lightsOn: "2026-08-29" },
+      }),
+    ]);
+    expect(screen.getByText("5 trays growing · 2 ready to cut")).toBeOnTheScreen();
+  });
+
   test("a row opens its planting", async () => {
     const { user, navigationRef } = await renderCalendar([buildPlanting()]);
     await user.press(getButton(/^Radish, Lights on/));

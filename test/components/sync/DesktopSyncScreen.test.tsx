@@ -28,6 +28,15 @@ test("stays unpaired after a wrong code", async () => {
   expect(store.getState().sync.desktop).toBeNull();
 });
 
+test("asks for Wi-Fi before any attempt", async () => {
+  const { services } = await renderSyncScreen();
+  services.network.isOnWifi = false;
+
+  await act(async () => services.lifecycle.emitForeground());
+
+  expect(screen.getByText("Connect to the same Wi-Fi as your desktop.")).toBeOnTheScreen();
+});
+
 test("asks for Wi-Fi, and pairs on Try anyway", async () => {
   const { services, submitPairingForm, pressButton } = await renderSyncScreen();
   services.network.isOnWifi = false;
