@@ -64,7 +64,7 @@ export function PairingView({ currentAddress, onPaired, onCancel }: PairingViewP
   }
 
   function submitForm(skipsWifiCheck: boolean): void {
-    const pair = handleSubmit(async (input) => {
+    const submitPairing = handleSubmit(async (input) => {
       Keyboard.dismiss();
       fillAddress(input.address);
       setFailure(undefined);
@@ -73,7 +73,7 @@ export function PairingView({ currentAddress, onPaired, onCancel }: PairingViewP
       if (newFailure === undefined) onPaired();
       else scrollRef.current?.scrollTo({ y: 0 });
     });
-    runTask(pair, { context: "Pairing", failureMessage: t("failure.unexpected.title") });
+    runTask(submitPairing, { context: "Pairing", failureMessage: t("failure.unexpected.title") });
   }
 
   return (
