@@ -108,7 +108,7 @@ function renderForm<Name extends string>(
       method="post"
       novalidate
       autocomplete="off"
-      data-edited="${failure !== undefined}"
+      data-edited="${String(failure !== undefined)}"
     >
       ${hiddenValues.map(([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`)}
       ${fields.map((field) => renderField(field, values[field.name], failure?.errors?.get(field.name)))}

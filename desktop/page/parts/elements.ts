@@ -72,7 +72,7 @@ export function renderSearchForm(label: string, query: string, hiddenFields?: Ht
 }
 
 export function renderChip(url: string, label: string, isSelected: boolean): Html {
-  return html`<a class="chip" href="${url}" aria-current="${isSelected}">${label}</a>`;
+  return html`<a class="chip" href="${url}" aria-current="${String(isSelected)}">${label}</a>`;
 }
 
 /** Renders the page of `rows` that the `page` parameter selects, with links to the adjacent pages. */

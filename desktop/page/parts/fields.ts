@@ -28,7 +28,7 @@ export const VARIETY_CHOICES: Choice[] = BUNDLED_VARIETIES.map(({ id, name }) =>
 
 function renderControl({ name, type, choices }: Field, value: string, isInvalid: boolean): Html {
   const attributes = html`id="${name}" name="${name}" aria-describedby="${name}-help"
-  aria-invalid="${isInvalid}"`;
+  aria-invalid="${String(isInvalid)}"`;
   if (choices) {
     const options = choices.map(
       (choice) =>

@@ -35,7 +35,7 @@ export function renderCheckbox(
       class="checkbox"
       data-event-id="${id}:${type}"
       role="checkbox"
-      aria-checked="${done}"
+      aria-checked="${String(done)}"
       aria-label="${label}"
     >
       ${mark}
