@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/common/Card";
-import { Checkbox } from "@/components/common/Checkbox";
-import { ListRow } from "@/components/common/ListRow";
+import { CheckboxRow } from "@/components/common/CheckboxRow";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import type { RestoreEntry } from "@/domain/backup/restorePlan";
 import type { UserRecord } from "@/domain/records/collections";
@@ -35,13 +34,7 @@ export function DeletedRecordRow({
     "plantDate" in saved ? [kind, formatDateWithYear(saved.plantDate), saved.trayLabel] : [kind];
   return (
     <Card padding="rows" className="mt-2">
-      <ListRow
-        title={name}
-        subtitle={joinDetails(details)}
-        trailing={
-          <Checkbox label={t("preview.bringBack", { name })} isChecked={isChecked} onChange={onToggle} />
-        }
-      />
+      <CheckboxRow title={name} subtitle={joinDetails(details)} isChecked={isChecked} onPress={onToggle} />
     </Card>
   );
 }

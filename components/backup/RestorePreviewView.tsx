@@ -30,17 +30,17 @@ export function RestorePreviewView({
   const { t } = useTranslation("backup");
   const { formatDateWithYear } = useFormatters();
   const [restoresSettings, setRestoresSettings] = useState(preview.isAppEmpty);
-  const [broughtBackKeys, setBroughtBackKeys] = useState<ReadonlySet<string>>(new Set());
+  const [undeletedKeys, setUndeletedKeys] = useState<ReadonlySet<string>>(new Set());
   const deletedEntries = useMemo(
     () => preview.entries.filter((entry) => entry.outcome === "deletedSince"),
     [preview],
   );
-  const areAllSelected = broughtBackKeys.size === deletedEntries.length;
+  const areAllSelected = undeletedKeys.size === deletedEntries.length;
 
   function toggleKey(key: string): void {
-    const keys = new Set(broughtBackKeys);
+    const keys = new Set(undeletedKeys);
     if (!keys.delete(key)) keys.add(key);
-    setBroughtBackKeys(keys);
+    setUndeletedKeys(keys);
   }
 
   const listHeader = (
@@ -66,7 +66,7 @@ export function RestorePreviewView({
           action={{
             label: t(areAllSelected ? "preview.selectNone" : "preview.selectAll"),
             onPress: () =>
-              setBroughtBackKeys(new Set(areAllSelected ? [] : deletedEntries.map((entry) => entry.key))),
+              setUndeletedKeys(new Set(areAllSelected ? [] : deletedEntries.map((entry) => entry.key))),
           }}
         >
           <AppText color="textMuted">{t("preview.deletedSinceHint")}</AppText>
@@ -83,19 +83,19 @@ export function RestorePreviewView({
         <Button
           label={t("preview.confirm")}
           isLoading={isRestoring}
-          onPress={() => onConfirm({ broughtBackKeys, restoresSettings })}
+          onPress={() => onConfirm({ undeletedKeys, restoresSettings })}
         />
       }
     >
       <FlashList
         data={deletedEntries}
-        extraData={broughtBackKeys}
+        extraData={undeletedKeys}
         keyExtractor={(entry) => entry.key}
         ListHeaderComponent={listHeader}
         renderItem={({ item }) => (
           <DeletedRecordRow
             entry={item}
-            isChecked={broughtBackKeys.has(item.key)}
+            isChecked={undeletedKeys.has(item.key)}
             onToggle={() => toggleKey(item.key)}
           />
         )}

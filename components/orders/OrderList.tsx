@@ -10,11 +10,7 @@ import { useAppSelector } from "@/components/hooks/useStore";
 import { SpotIllustration } from "@/components/illustrations/SpotIllustration";
 import { OrderCard } from "@/components/orders/OrderCard";
 import { OutdatedPackingBanner } from "@/components/sowingPlan/OutdatedPackingBanner";
-import {
-  selectDeliveriesDueThisWeek,
-  selectMatchingOrders,
-  selectOrders,
-} from "@/store/orders/orderSelectors";
+import { selectWeekDeliveryCount, selectMatchingOrders, selectOrders } from "@/store/orders/orderSelectors";
 
 const MIN_SEARCHABLE_ORDER_COUNT = 7;
 
@@ -23,7 +19,7 @@ export function OrderList({ header }: { header: ReactElement }): ReactElement {
   const [query, setQuery] = useState("");
   const orderCount = useAppSelector((state) => selectOrders(state).length);
   const summaries = useAppSelector((state) => selectMatchingOrders(state, query));
-  const dueCount = useAppSelector(selectDeliveriesDueThisWeek);
+  const dueCount = useAppSelector(selectWeekDeliveryCount);
 
   return (
     <SearchResultList

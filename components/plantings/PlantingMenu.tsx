@@ -6,8 +6,8 @@ import { IconButton } from "@/components/common/IconButton";
 import { DeletePlantingDialog } from "@/components/plantings/DeletePlantingDialog";
 import type { PlantingActions } from "@/components/plantings/usePlantingActions";
 import type { LocalDate } from "@/domain/dates/localDate";
-import { isFinished } from "@/domain/plantings/harvests";
-import { canRecordHarvest, canReopenPlanting, countCutTrays } from "@/domain/plantings/outcomes";
+import { countCutTrays, isFinished } from "@/domain/plantings/harvests";
+import { canRecordHarvest, canReopenPlanting } from "@/domain/plantings/outcomes";
 import { canSkipPlanting, getMainAction } from "@/domain/plantings/overview";
 import type { Planting } from "@/domain/plantings/planting";
 

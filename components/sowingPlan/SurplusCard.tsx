@@ -13,8 +13,9 @@ import { useAppNavigation } from "@/components/navigation/routes";
 import { useOrderText } from "@/components/orders/useOrderText";
 import { CropSummary } from "@/components/sowingPlan/CropSummary";
 import { getSchedule } from "@/domain/plantings/schedule";
+import { isUnsown } from "@/domain/plantings/status";
 import type { Stock } from "@/domain/sowingPlan/stock";
-import { findMissedDeliveryDate, isUnsown, removeSpareTrays } from "@/domain/sowingPlan/spareTrays";
+import { findMissedDeliveryDate, removeSpareTrays } from "@/domain/sowingPlan/spareTrays";
 import { selectToday } from "@/store/clock/todaySlice";
 import { dropSurplusTrays } from "@/store/sowingPlan/sowingPlanThunks";
 

@@ -91,17 +91,15 @@ function renameDuplicateVarieties(entries: RestoreEntry[], local: UserCollection
   });
 }
 
-/** Returns the entries to store. Only those in `broughtBackKeys` get a new `updatedAt`, which beats their tombstone. */
+/** Returns the entries to store. Only those in `undeletedKeys` get a new `updatedAt`, which beats their tombstone. */
 export function listRestoreWrites(
   records: UserRecordLists,
   local: UserCollections,
-  broughtBackKeys: ReadonlySet<string>,
+  undeletedKeys: ReadonlySet<string>,
   now: Date,
 ): RestoreEntry[] {
   const writes = planRestore(records, local)
-    .filter(({ outcome, key }) =>
-      outcome === "deletedSince" ? broughtBackKeys.has(key) : outcome !== "kept",
-    )
+    .filter(({ outcome, key }) => (outcome === "deletedSince" ? undeletedKeys.has(key) : outcome !== "kept"))
     .map((entry) =>
       entry.outcome === "deletedSince"
         ? { ...entry, saved: { ...entry.saved, updatedAt: getNextUpdatedAt(entry.previous?.updatedAt, now) } }

@@ -7,6 +7,10 @@ export function listFirstCuts(planting: Planting): Harvest[] {
   return planting.harvests.filter((harvest) => !harvest.isSecondCut);
 }
 
+export function countCutTrays(planting: Planting): number {
+  return sumBy(listFirstCuts(planting), (harvest) => harvest.trayCount);
+}
+
 /** Returns the trays that are neither cut nor lost. A second cut does not change the count. */
 export function countRemainingTrays(planting: Planting): number {
   let trayCount = planting.trayCount;
@@ -57,9 +61,7 @@ function assertTrayCountAtMost(trayCount: number, maximum: number): void {
 }
 
 export function addHarvest(planting: Planting, harvest: Harvest): Planting {
-  const availableTrayCount = harvest.isSecondCut
-    ? sumBy(listFirstCuts(planting), (cut) => cut.trayCount)
-    : countRemainingTrays(planting);
+  const availableTrayCount = harvest.isSecondCut ? countCutTrays(planting) : countRemainingTrays(planting);
   assertTrayCountAtMost(harvest.trayCount, availableTrayCount);
   return { ...planting, harvests: [...planting.harvests, harvest] };
 }

@@ -1,6 +1,6 @@
 import { compareDates, getEarlierDate, getLaterDate, type LocalDate } from "@/domain/dates/localDate";
-import { sumBy } from "@/domain/numbers/arithmetic";
 import {
+  countCutTrays,
   addHarvest,
   addLoss,
   countRemainingTrays,
@@ -30,10 +30,6 @@ export function listOutcomes(planting: Planting): Outcome[] {
   return [...planting.harvests, ...planting.losses].sort((first, second) =>
     compareDates(first.date, second.date),
   );
-}
-
-export function countCutTrays(planting: Planting): number {
-  return sumBy(listFirstCuts(planting), (harvest) => harvest.trayCount);
 }
 
 export function countCutOrLostTrays(planting: Planting): number {

@@ -75,3 +75,13 @@ export function getGrowthProgress(planting: Planting, today: LocalDate): number 
   const totalDays = countDaysBetween(planting.plantDate, getSchedule(planting).dates.harvestStart);
   return clamp(getGrowthDay(planting, today) / Math.max(totalDays, 1), 0, 1);
 }
+
+/** Whether no seed has been soaked or sown. A past `plantDate` counts as sown, because checking steps is optional. */
+export function isUnsown(planting: Planting, today: LocalDate): boolean {
+  return (
+    planting.plantDate >= today &&
+    planting.presoakStartedAt === undefined &&
+    Object.values<LocalDate | undefined>(planting.completedEvents).every((date) => date === undefined) &&
+    planting.harvests.length + planting.losses.length === 0
+  );
+}

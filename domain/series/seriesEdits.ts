@@ -3,7 +3,7 @@ import isDeepEqual from "fast-deep-equal";
 import { addDays, compareDates, countDaysBetween, type LocalDate } from "@/domain/dates/localDate";
 import type { PlantingEdit } from "@/domain/plantings/editPlantingForm";
 import type { Planting } from "@/domain/plantings/planting";
-import { isUnsown } from "@/domain/sowingPlan/spareTrays";
+import { isUnsown } from "@/domain/plantings/status";
 
 /** Returns the unstarted plantings that follow `anchor` in its series, ordered by `plantDate`. */
 export function listLaterSeriesPlantings(

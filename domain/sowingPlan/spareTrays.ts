@@ -20,16 +20,6 @@ export function findMissedDeliveryDate({ planting, managedAllocations }: Stock):
     .find((deliveryDate) => !isInHarvestWindow(planting, deliveryDate));
 }
 
-/** Whether no seed has been soaked or sown. A past `plantDate` counts as sown, because checking steps is optional. */
-export function isUnsown(planting: Planting, today: LocalDate): boolean {
-  return (
-    planting.plantDate >= today &&
-    planting.presoakStartedAt === undefined &&
-    Object.values<LocalDate | undefined>(planting.completedEvents).every((date) => date === undefined) &&
-    planting.harvests.length + planting.losses.length === 0
-  );
-}
-
 /** Shrinks the planting by its spare trays, or deletes it when all are spare. */
 export function removeSpareTrays({ planting, trayCount }: Stock): Planting {
   return trayCount < planting.trayCount

@@ -13,7 +13,7 @@ export interface RestorePreview {
 }
 
 export interface RestoreChoices {
-  broughtBackKeys: ReadonlySet<string>;
+  undeletedKeys: ReadonlySet<string>;
   restoresSettings: boolean;
 }
 
@@ -33,11 +33,11 @@ export function previewRestore(backup: Backup): AppThunk<RestorePreview> {
 /** Merges `backup` in one action. Resetting `since` makes the next sync send everything. */
 export function restoreBackup(
   backup: Backup,
-  { broughtBackKeys, restoresSettings }: RestoreChoices,
+  { undeletedKeys, restoresSettings }: RestoreChoices,
 ): AppThunk<RestoreReceipt> {
   return (dispatch, getState, { clock }) => {
     const state = getState();
-    const writes = listRestoreWrites(backup.records, state, broughtBackKeys, clock.getNow());
+    const writes = listRestoreWrites(backup.records, state, undeletedKeys, clock.getNow());
     dispatch(
       dataChanged({
         put: groupByCollection(writes, (entry) => entry.saved),

@@ -1,7 +1,7 @@
-import { selectDeliveriesDueThisWeek, selectOrders } from "@/store/orders/orderSelectors";
+import { selectWeekDeliveryCount, selectOrders } from "@/store/orders/orderSelectors";
 import { selectRackSlotCount, selectSlotsInUseToday } from "@/store/rack/rackSelectors";
 import { selectLowSeedCount } from "@/store/seeds/stockSelectors";
-import { selectShortfalls, selectTraysToSowThisWeek } from "@/store/sowingPlan/sowingPlanSelectors";
+import { selectShortfalls, selectWeekSowingTrayCount } from "@/store/sowingPlan/sowingPlanSelectors";
 import type { RootState } from "@/store/storeTypes";
 
 export interface FarmCounts {
@@ -18,8 +18,8 @@ export interface FarmCounts {
 export function selectFarmCounts(state: RootState): FarmCounts {
   return {
     orderCount: selectOrders(state).length,
-    dueDeliveryCount: selectDeliveriesDueThisWeek(state),
-    trayToSowCount: selectTraysToSowThisWeek(state),
+    dueDeliveryCount: selectWeekDeliveryCount(state),
+    trayToSowCount: selectWeekSowingTrayCount(state),
     shortfallCount: selectShortfalls(state).length,
     lowSeedCount: selectLowSeedCount(state),
     usedSlotCount: selectSlotsInUseToday(state),

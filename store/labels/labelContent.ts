@@ -6,6 +6,7 @@ import type { Planting } from "@/domain/plantings/planting";
 import { getSchedule } from "@/domain/plantings/schedule";
 import type { Formatters } from "@/i18n/formatters";
 import { i18n } from "@/i18n/i18n";
+import { DETAIL_SEPARATOR, joinDetails } from "@/i18n/joinDetails";
 
 /** The text of a label, which the preview and the printed page share. None of it is escaped. */
 export interface LabelText {
@@ -17,7 +18,7 @@ function describeSteps(planting: Planting, { formatShortDate }: Formatters): str
   return getSchedule(planting)
     .events.filter(({ type }) => type === "unstack" || type === "lightsOn")
     .map(({ action, date }) => `${i18n.t(`steps:shortAction.${action}`)} ${formatShortDate(date)}`)
-    .join(" · ");
+    .join(DETAIL_SEPARATOR);
 }
 
 export function describeLabel(
@@ -32,7 +33,7 @@ export function describeLabel(
   const lotNumber = planting.seedLot?.lotNumber;
   const harvestDates = formatters.formatDateRange(dates.harvestStart, dates.harvestEnd);
   const lines = [
-    { text: [planting.trayLabel, trays].filter(Boolean).join(" · ") },
+    { text: joinDetails([planting.trayLabel, trays]) },
     { text: i18n.t("labels:label.plant", { date: formatters.formatDateWithYear(planting.plantDate) }) },
     { text: describeSteps(planting, formatters) },
     { text: i18n.t("labels:label.harvest", { dates: harvestDates }), isBold: true },

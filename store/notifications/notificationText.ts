@@ -6,6 +6,7 @@ import type {
   PlannedNotification,
 } from "@/domain/notifications/plannedNotification";
 import { i18n } from "@/i18n/i18n";
+import { joinDetails } from "@/i18n/joinDetails";
 import { describeTrays } from "@/i18n/trayText";
 
 const MAX_NAME_COUNT = 3;
@@ -17,7 +18,7 @@ type NotificationText = Pick<NotificationRecord, "title" | "body">;
 function formatVarietyNames(jobs: readonly NotifiedJob[]): string {
   const distinctNames = [...new Set(jobs.map((job) => job.varietyName))].sort();
   // Variety names contain commas, as in "Pea, speckled".
-  const names = distinctNames.slice(0, MAX_NAME_COUNT).join(" · ");
+  const names = joinDetails(distinctNames.slice(0, MAX_NAME_COUNT));
   const remainingCount = distinctNames.length - MAX_NAME_COUNT;
   return remainingCount > 0 ? t("text.moreNames", { names, remainingCount }) : names;
 }

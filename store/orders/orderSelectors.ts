@@ -69,7 +69,7 @@ export const selectMatchingOrders = createSelector(
 );
 
 /** The number of deliveries in the seven days from today. */
-export const selectDeliveriesDueThisWeek = createSelector([selectOrders, selectToday], (orders, today) =>
+export const selectWeekDeliveryCount = createSelector([selectOrders, selectToday], (orders, today) =>
   sumBy(orders, (order) => listDeliveryDates(order, today, addDays(today, DAYS_PER_WEEK - 1)).length),
 );
 

@@ -5,6 +5,7 @@ import { memoize } from "@/domain/collections/memoize";
 import type { LocalDate } from "@/domain/dates/localDate";
 import { sumBy } from "@/domain/numbers/arithmetic";
 import type { Planting } from "@/domain/plantings/planting";
+import { isUnsown } from "@/domain/plantings/status";
 import { calculateMeasuredYield } from "@/domain/plantings/yieldStatistics";
 import { findLiveRecord } from "@/domain/records/record";
 import { hasOutdatedAllocations } from "@/domain/sowingPlan/allocations";
@@ -12,7 +13,7 @@ import { createCrop } from "@/domain/sowingPlan/crop";
 import { createDraftPlantings, listCropsWithoutYield, listPlanWeeks } from "@/domain/sowingPlan/planWeek";
 import { calculateSeedGrams, isShortfall, type Requirement } from "@/domain/sowingPlan/requirement";
 import { createSowingPlan, PLAN_WEEK_COUNT, type PlanInput } from "@/domain/sowingPlan/sowingPlan";
-import { listMatchingSpareStocks, isUnsown, listSurpluses } from "@/domain/sowingPlan/spareTrays";
+import { listMatchingSpareStocks, listSurpluses } from "@/domain/sowingPlan/spareTrays";
 import { groupReleases } from "@/domain/sowingPlan/stock";
 import { selectToday } from "@/store/clock/todaySlice";
 import {
@@ -127,7 +128,7 @@ export function selectSpareTrayCount(state: RootState, requirement: Requirement)
 }
 
 /** The trays that the plan still has to create for the seven days from today. */
-export function selectTraysToSowThisWeek(state: RootState): number {
+export function selectWeekSowingTrayCount(state: RootState): number {
   return selectPlanWeeks(state)[0]?.trayCount ?? 0;
 }
 

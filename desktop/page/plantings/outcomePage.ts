@@ -7,7 +7,7 @@ import { type PageResponse, redirectWithNotice } from "@/desktop/page/parts/layo
 import { findPlanting, saveChange } from "@/desktop/storage/records";
 import type { LocalDate } from "@/domain/dates/localDate";
 import type { WeightUnit } from "@/domain/numbers/weight";
-import { isFinished, removeHarvestOrLoss } from "@/domain/plantings/harvests";
+import { countCutTrays, isFinished, removeHarvestOrLoss } from "@/domain/plantings/harvests";
 import {
   createOutcomeFormSchema,
   getOutcomeFormValues,
@@ -16,7 +16,6 @@ import {
 import {
   canRecordHarvest,
   canRemoveOutcome,
-  countCutTrays,
   createHarvestDraft,
   createLossDraft,
   getOutcomeLimits,

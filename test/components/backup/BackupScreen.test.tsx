@@ -59,7 +59,7 @@ test("brings back a deleted planting that the grower checks", async () => {
   const tombstone = buildPlanting({ deleted: true, updatedAt: "2026-08-30T00:00:00.000Z" });
   const { store, user } = await pickFile(await createBackupText(), [tombstone]);
 
-  await user.press(screen.getByRole("checkbox", { name: "Bring back Radish" }));
+  await user.press(screen.getByRole("checkbox", { name: /^Radish, Planting/ }));
   await user.press(screen.getByRole("button", { name: "Restore" }));
 
   expect(selectAllPlantings(store.getState())).toHaveLength(1);

@@ -32,7 +32,7 @@ function readText(text, byteCount = text.length) {
 
 const createBackup = async (options) => readText(await exportText(await createTestStore(options)));
 const dispatchRestore = (store, backup, keys = []) =>
-  store.dispatch(restoreBackup(backup, { broughtBackKeys: new Set(keys), restoresSettings: true }));
+  store.dispatch(restoreBackup(backup, { undeletedKeys: new Set(keys), restoresSettings: true }));
 const getRestorableState = (store) =>
   ["settings", ...USER_COLLECTION_NAMES].map((name) => store.getState()[name]);
 const getPlanting = (store) => store.getState().plantings.get("planting-1");

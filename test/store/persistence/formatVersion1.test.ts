@@ -67,7 +67,7 @@ describe("a backup of format version 1", () => {
       () => undefined,
     );
     const { store } = await createTestStore();
-    store.dispatch(restoreBackup(backup, { broughtBackKeys: new Set(), restoresSettings: true }));
+    store.dispatch(restoreBackup(backup, { undeletedKeys: new Set(), restoresSettings: true }));
     return store.getState();
   }
 

@@ -5,7 +5,7 @@ import {
   selectCropsWithoutYield,
   selectPendingSowings,
   selectSowingPlan,
-  selectTraysToSowThisWeek,
+  selectWeekSowingTrayCount,
 } from "@/store/sowingPlan/sowingPlanSelectors";
 import { allocateSpareTrays, saveExpectedYield } from "@/store/sowingPlan/sowingPlanThunks";
 import { createPlanStore } from "@/test/store/sowingPlan/createPlanStore";
@@ -96,7 +96,7 @@ describe("sowing date", () => {
   test("a sowing belongs to the week of its presoak", async () => {
     const varietyPreferences = [buildTimingPreference({ presoakHours: 8 })];
     const plan = await createPlanStore({ today: "2026-09-01", varietyPreferences });
-    expect(selectTraysToSowThisWeek(plan.store.getState())).toBe(4);
+    expect(selectWeekSowingTrayCount(plan.store.getState())).toBe(4);
   });
 });
 
