@@ -48,7 +48,10 @@ test("a planting goes to the companion, is edited on its page, and comes back", 
   companionPage,
 }) => {
   await test.step("plant in the preview", async () => {
-    await openPreview(page, { scenario: "empty" });
+    // Chromium draws one frame a second in a background tab.
+    await page.bringToFront();
+    // The companion uses the real date, so the preview must too.
+    await openPreview(page, { scenario: "empty", now: `${toLocalDate(new Date())}T09:00` });
     await getButton(page, "Plant your first tray").click();
     await getButton(page, /^Arugula/).click();
     await getButton(page, "Save planting").click();
@@ -56,12 +59,14 @@ test("a planting goes to the companion, is edited on its page, and comes back", 
   });
 
   await test.step("pair with the QR code's address and the page's code", async () => {
+    await companionPage.bringToFront();
     await getLink(companionPage, "Phones").click();
     const image = PNG.sync.read(await companionPage.getByRole("img", { name: /QR code/ }).screenshot());
     const result = parsePairingUrl(jsQR(new Uint8ClampedArray(image.data), image.width, image.height)!.data);
     if (result === undefined || "error" in result) throw new Error("The QR code holds no pairing URL");
     const code = await companionPage.getByRole("status", { name: "Pairing code" }).innerText();
 
+    await page.bringToFront();
     await navigateTo(page, "DesktopSync");
     await page.getByRole("textbox", { name: "Host" }).fill(`${result.address.host}:${result.address.port}`);
     await page.getByRole("textbox", { name: "Pairing code" }).fill(code);
@@ -71,6 +76,7 @@ test("a planting goes to the companion, is edited on its page, and comes back", 
   });
 
   await test.step("edit and check a step on the companion's page", async () => {
+    await companionPage.bringToFront();
     await getLink(companionPage, "Plantings").click();
     await getLink(companionPage, "Arugula").click();
     await getLink(companionPage, "Edit planting").click();
@@ -82,6 +88,7 @@ test("a planting goes to the companion, is edited on its page, and comes back", 
 
   await test.step("sync and see both in the preview", async () => {
     const plantingId = new URL(companionPage.url()).searchParams.get("id")!;
+    await page.bringToFront();
     await getButton(page, "Sync now").click();
     await navigateTo(page, "PlantingDetail", { plantingId });
     await expect(page.getByText("Moved to the top shelf")).toBeVisible();
