@@ -28,7 +28,7 @@ const isRemoved = (element: ManifestElement) => element.$["tools:node"] === "rem
 const listNames = (elements: ManifestElement[]) =>
   elements.map((element) => element.$["android:name"]).sort();
 
-test("embeds the owner's values and omits a blank one", () => {
+test("embeds the configured values and omits a blank one", () => {
   expect(config.extra).toEqual({ supportEmail: "support@example.com" });
 });
 

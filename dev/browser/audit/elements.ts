@@ -14,7 +14,7 @@ export const AXES = [
 
 export type Axis = (typeof AXES)[number];
 
-export const FIELD_SELECTOR = "input:not([type=checkbox], [type=radio], [type=range]), select, textarea";
+const FIELD_SELECTOR = "input:not([type=checkbox], [type=radio], [type=range]), select, textarea";
 export const CONTROL_SELECTOR = `button, a[href], ${FIELD_SELECTOR}, ${[
   "button",
   "link",
