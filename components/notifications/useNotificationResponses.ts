@@ -8,6 +8,7 @@ import { useServices } from "@/components/hooks/useServices";
 import { useAppDispatch } from "@/components/hooks/useStore";
 import { useUndoToast } from "@/components/hooks/useUndoToast";
 import type { StackParams } from "@/components/navigation/routes";
+import { toLocalDate } from "@/domain/dates/localDate";
 import { checkRemindedPresoaks } from "@/store/notifications/checkRemindedPresoaks";
 import { selectTargetPlantingId } from "@/store/notifications/notificationSelectors";
 import type { RootState } from "@/store/storeTypes";
@@ -30,7 +31,7 @@ export function useNotificationResponses(
   const { t } = useTranslation("notifications");
   const store = useStore<RootState>();
   const dispatch = useAppDispatch();
-  const { notifier } = useServices();
+  const { clock, notifier } = useServices();
   const showUndoToast = useUndoToast();
 
   useEffect(() => {
@@ -41,9 +42,11 @@ export function useNotificationResponses(
         if (receipt.length > 0) showUndoToast(t("presoakChecked", { count: receipt.length }), receipt);
       }
       const plantingId = selectTargetPlantingId(store.getState(), target);
+      // Without a `date`, the Calendar's selection follows midnight.
+      const date = target.date === toLocalDate(clock.getNow()) ? undefined : target.date;
       if (plantingId === undefined)
-        navigationRef.navigate("Tabs", { screen: "Calendar", params: { date: target.date } }, { pop: true });
+        navigationRef.navigate("Tabs", { screen: "Calendar", params: { date } }, { pop: true });
       else openPlanting(navigationRef, plantingId);
     });
-  }, [dispatch, isNavigationReady, navigationRef, notifier, showUndoToast, store, t]);
+  }, [clock, dispatch, isNavigationReady, navigationRef, notifier, showUndoToast, store, t]);
 }

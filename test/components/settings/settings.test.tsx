@@ -137,6 +137,18 @@ describe("a notification response", () => {
     expect(navigationRef.getRootState().routes).toHaveLength(1);
   });
 
+  test("for today's digest leaves the Calendar following midnight", async () => {
+    const { services } = await renderWithReminders();
+    const { target } = services.notifier.pendingRecords.find(({ kind }) => kind === "digest");
+    await act(() => services.clock.setNow(new Date(2026, 8, 2, 7, 1)));
+    await act(() => services.notifier.emitResponse({ notificationId: "1", action: "open", target }));
+
+    await act(() => services.clock.setNow(new Date(2026, 8, 3, 9, 0)));
+    await advanceTime();
+
+    expect(screen.queryByRole("button", { name: "Back to today" })).toBeNull();
+  });
+
   test("that launched the app opens its planting", async () => {
     const services = createFakeServices({ now: TEST_NOW });
     services.notifier.addResponseListener = (listener) => {
