@@ -8,6 +8,7 @@ import { Section } from "@/components/common/Section";
 import { useFormatters } from "@/components/hooks/useFormatters";
 import { useAppNavigation } from "@/components/navigation/routes";
 import type { Planting } from "@/domain/plantings/planting";
+import { isAllocationAvailable } from "@/domain/workSheet/packingLists";
 
 /** The notes, the customers, the label and the seed. */
 export function PlantingFacts({ planting }: { planting: Planting }): ReactElement {
@@ -33,7 +34,12 @@ export function PlantingFacts({ planting }: { planting: Planting }): ReactElemen
                 icon="truck-delivery-outline"
                 tone="presoak"
                 title={customerName}
-                subtitle={t("detail.delivery", { date: formatDate(deliveryDate) })}
+                subtitle={t(
+                  isAllocationAvailable(planting, { deliveryDate })
+                    ? "detail.delivery"
+                    : "detail.missedDelivery",
+                  { date: formatDate(deliveryDate) },
+                )}
                 value={
                   trayCount === undefined ? formatWeight(grams) : t("steps:trayCount", { count: trayCount })
                 }

@@ -31,7 +31,10 @@ export interface PackingEntry extends PackingLine {
   varietyId: string;
 }
 
-function isAllocationAvailable(planting: Planting, { deliveryDate }: Allocation): boolean {
+export function isAllocationAvailable(
+  planting: Planting,
+  { deliveryDate }: Pick<Allocation, "deliveryDate">,
+): boolean {
   if (planting.harvests.some((harvest) => harvest.date <= deliveryDate)) return true;
   return !isFinished(planting) && isInHarvestWindow(planting, deliveryDate);
 }

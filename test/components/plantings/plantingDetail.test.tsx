@@ -236,3 +236,13 @@ test("a planting of an unknown variety keeps its timeline", async () => {
   expect(screen.getByText(/isn't in the handbook on this phone/)).toBeOnTheScreen();
   expect(screen.getByRole("checkbox", { name: "Lights on" })).toBeOnTheScreen();
 });
+
+test("says when One more day moves the harvest past a customer's delivery", async () => {
+  const allocations = [{ orderId: "order-1", customerName: "Cafe", deliveryDate: "2026-09-09", grams: 200 }];
+  const { pressButtons } = await openDetail({ allocations }, { now: new Date(2026, 8, 7, 9, 0) });
+  expect(screen.getByText("Delivery Wed, Sep 9")).toBeOnTheScreen();
+
+  await pressButtons("One more day");
+
+  expect(screen.getByText("Misses the delivery on Wed, Sep 9")).toBeOnTheScreen();
+});
