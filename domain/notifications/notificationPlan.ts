@@ -1,6 +1,7 @@
 import { MS_PER_HOUR, toLocalDate } from "@/domain/dates/localDate";
 import {
   planDigests,
+  planDrainReminders,
   planHarvestNotices,
   planPresoakReminders,
 } from "@/domain/notifications/jobNotifications";
@@ -39,6 +40,7 @@ function listCandidates(input: NotificationPlanInput, startTime: Date): PlannedN
   return [
     ...(settings.notifyDigest ? planDigests(openPlantings, startDate, settings.digestTime) : []),
     ...(settings.notifyPresoak ? planPresoakReminders(openPlantings, startDate) : []),
+    ...(settings.notifyPresoak ? planDrainReminders(openPlantings) : []),
     ...(settings.notifyHarvest ? planHarvestNotices(openPlantings, startDate) : []),
     ...(settings.notifyTips ? planTips(openPlantings, varietiesById, startTime, now) : []),
   ];

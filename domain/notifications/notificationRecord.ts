@@ -5,7 +5,7 @@ import { localDateSchema } from "@/domain/dates/localDate";
 /** iOS rejects a date trigger whose instant has passed by the time that it is registered. */
 export const MIN_LEAD_TIME_MS = 5_000;
 
-export type NotificationKind = "digest" | "presoakReminder" | "tip" | "harvestSoon";
+export type NotificationKind = "digest" | "presoakReminder" | "drainReminder" | "tip" | "harvestSoon";
 
 /** What a tap opens: the planting when `plantingIds` has one entry, otherwise the calendar at `date`. */
 export const notificationTargetSchema = z.object({

@@ -16,7 +16,7 @@ export type NotifiedJobs = [NotifiedJob, ...NotifiedJob[]];
 
 export type NotificationContent =
   | { kind: "digest"; jobs: NotifiedJobs; hasOverdueJobs: boolean }
-  | { kind: "presoakReminder" | "harvestSoon"; jobs: NotifiedJobs }
+  | { kind: "presoakReminder" | "drainReminder" | "harvestSoon"; jobs: NotifiedJobs }
   | { kind: "tip"; varietyName: string; tip: string };
 
 /** Holds values only, so that an unchanged notification compares as deeply equal. */

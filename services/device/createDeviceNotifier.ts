@@ -23,6 +23,7 @@ const CHANNEL_OPTIONS: Record<NotificationKind, Notifications.NotificationChanne
     name: strings.channels.presoakReminder,
     importance: Notifications.AndroidImportance.HIGH,
   },
+  drainReminder: { name: strings.channels.drainReminder, importance: Notifications.AndroidImportance.HIGH },
   harvestSoon: { name: strings.channels.harvestSoon, importance: Notifications.AndroidImportance.DEFAULT },
   tip: { name: strings.channels.tip, importance: Notifications.AndroidImportance.LOW, sound: null },
 };

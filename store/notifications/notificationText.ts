@@ -35,7 +35,10 @@ function describeDigest(jobs: NotifiedJobs): NotificationText {
   return { title: t("text.digestTitle", { jobCount: jobs.length }), body: lines.sort().join("\n") };
 }
 
-function describeReminder(kind: "presoakReminder" | "harvestSoon", jobs: NotifiedJobs): NotificationText {
+function describeReminder(
+  kind: "presoakReminder" | "drainReminder" | "harvestSoon",
+  jobs: NotifiedJobs,
+): NotificationText {
   if (jobs.length > 1)
     return {
       title: t(`text.${kind}.mergedTitle`, { jobCount: jobs.length }),
@@ -53,6 +56,7 @@ export function describeNotification(content: NotificationContent): Notification
     case "digest":
       return describeDigest(content.jobs);
     case "presoakReminder":
+    case "drainReminder":
     case "harvestSoon":
       return describeReminder(content.kind, content.jobs);
     case "tip":

@@ -2,6 +2,8 @@ import { createScenario } from "@/dev/scenarios/writeScenario";
 import { countDaysBetween, listDates, toLocalDate, toLocalInstant } from "@/domain/dates/localDate";
 import { buildNotificationPlan } from "@/domain/notifications/notificationPlan";
 import { isFinished } from "@/domain/plantings/harvests";
+import { startPresoak } from "@/domain/plantings/presoak";
+import { checkEvent } from "@/domain/plantings/scheduleEdits";
 import { createDefaultSettings } from "@/domain/settings/settings";
 import { buildPlanting, TEST_NOW } from "@/test/support/builders";
 import { runInTimeZone } from "@/test/support/runInTimeZone";
@@ -51,6 +53,47 @@ describe("digest", () => {
     const planting = buildPlanting({ completedEvents: { plant: "2026-09-01" } });
     const digests = listNotificationsOfKind("digest", [planting]);
     expect(digests.map(({ content }) => content.hasOverdueJobs)).toEqual([false, true, true, true]);
+  });
+});
+
+describe("drain reminder", () => {
+  function buildSoakingPlanting(startTime, overrides) {
+    return startPresoak(buildSoakedPlanting(overrides), toLocalInstant("2026-09-01", startTime));
+  }
+
+  test.each([
+    ["09:00", "2026-09-01", "17:00"],
+    ["14:00", "2026-09-02", "07:00"],
+    ["19:00", "2026-09-02", "07:00"],
+    ["23:30", "2026-09-02", "07:30"],
+  ])("for an 8-hour presoak from %s fires on %s at %s", (startTime, date, time) => {
+    expect(listFireTimes("drainReminder", [buildSoakingPlanting(startTime)])).toEqual([
+      toLocalInstant(date, time),
+    ]);
+  });
+
+  test("merges the presoaks that end in one night", () => {
+    const plantings = [
+      buildSoakingPlanting("18:00", { id: "a" }),
+      buildSoakingPlanting("19:00", { id: "b" }),
+    ];
+    expect(listNotificationsOfKind("drainReminder", plantings)).toHaveLength(1);
+  });
+
+  test("is dropped once the plant event is checked", () => {
+    const planting = checkEvent(buildSoakingPlanting("09:00"), "plant", "2026-09-01");
+    expect(listFireTimes("drainReminder", [planting])).toEqual([]);
+  });
+
+  test("is dropped when the planting moves to a later day", () => {
+    const planting = { ...buildSoakingPlanting("09:00"), plantDate: "2026-09-05" };
+    expect(listFireTimes("drainReminder", [planting])).toEqual([]);
+  });
+
+  test("is dropped when notifyPresoak is off", () => {
+    expect(listFireTimes("drainReminder", [buildSoakingPlanting("09:00")], { notifyPresoak: false })).toEqual(
+      [],
+    );
   });
 });
 

@@ -131,7 +131,7 @@ describe("permissions", () => {
     });
 
     expect(await createNotifier().requestPermission()).toEqual({ isGranted: true, canAskAgain: true });
-    expect(channelIdsAtPrompt).toEqual(["digest", "presoakReminder", "harvestSoon", "tip"]);
+    expect(channelIdsAtPrompt).toEqual(["digest", "presoakReminder", "drainReminder", "harvestSoon", "tip"]);
   });
 
   test.each([
