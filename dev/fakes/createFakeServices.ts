@@ -20,6 +20,7 @@ import {
   type FakePrinter,
 } from "@/dev/fakes/fakeSystemDialogs";
 import { createFakeTaxonomyLookup, type FakeTaxonomyLookup } from "@/dev/fakes/fakeTaxonomyLookup";
+import { createRandom } from "@/dev/scenarios/random";
 import type { AppServices, Camera, Haptics, Unsubscribe } from "@/services/AppServices";
 import { createEmitter } from "@/services/createEmitter";
 
@@ -77,12 +78,11 @@ function createFakeCamera(): FakeCamera {
   return camera;
 }
 
-/** Returns a version 4 UUID. Random, so that ids stay unique across instances that share stored data. */
-function createId(): string {
-  return "xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx".replace(/x/g, () =>
-    Math.floor(Math.random() * 16).toString(16),
-  );
-}
+/** Differs from the seeds of the sample data, whose ids come from the same generator. */
+const ID_SEED = 1_000_003;
+
+/** Seeded, so that tests repeat exactly. Shared, so that ids stay unique across instances in one process. */
+const createId = createRandom(ID_SEED).nextId;
 
 /** With `options.now` the clock stands still at that instant; without it, it follows real time. */
 export function createFakeServices(options: { now?: Date } = {}): FakeServices {

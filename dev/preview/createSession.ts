@@ -1,4 +1,5 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
 import { Appearance as SystemAppearance } from "react-native";
 
 import type { NavigationRef } from "@/app/RootNavigator";
@@ -33,6 +34,8 @@ export async function createSession(options: PreviewOptions): Promise<Session> {
   const { scenario, now, ...appearance } = options;
   const services = createFakeServices({ now: now === undefined ? undefined : new Date(now) });
   services.systemColorScheme = SystemAppearance.getColorScheme() === "dark" ? "dark" : "light";
+  // The seeded ids of the fakes would repeat after a reload.
+  services.createId = randomUUID;
   services.pickers = standInPickers;
   services.camera.QrScanner = StandInQrScanner;
   if (IS_BROWSER) attachBrowserDialogs(services);
