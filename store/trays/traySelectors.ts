@@ -43,9 +43,14 @@ export function selectFirstMatchingGroup(state: RootState, query: string): TrayG
   return TRAY_GROUPS.find((group) => selectTrayList(state, group, query).length > 0);
 }
 
+/** A pass over history is faster in the order of loading, which is also its order in memory. */
+function selectUnsortedGroupPlantings(state: RootState, group: TrayGroup): readonly Planting[] {
+  return group === "finished" ? selectFinishedPlantings(state) : selectGroupPlantings(state, group);
+}
+
 /** Counts the remaining trays of open plantings, and all trays of finished ones. */
 export const selectGroupTotals = createSelector(
-  [selectGroupPlantings, (_state: RootState, group: TrayGroup) => group],
+  [selectUnsortedGroupPlantings, (_state: RootState, group: TrayGroup) => group],
   (plantings, group) => ({
     plantingCount: plantings.length,
     trayCount: sumBy(plantings, (planting) =>
