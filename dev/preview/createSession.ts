@@ -1,5 +1,4 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
-import { randomUUID } from "expo-crypto";
 import { Appearance as SystemAppearance } from "react-native";
 
 import type { NavigationRef } from "@/app/RootNavigator";
@@ -10,6 +9,7 @@ import { attachBrowserDialogs } from "@/dev/preview/browserDialogs";
 import { IS_BROWSER } from "@/dev/preview/isBrowser";
 import { persistFakes } from "@/dev/preview/persistFakes";
 import type { Appearance, PreviewOptions } from "@/dev/preview/previewApi";
+import { createRandom } from "@/dev/scenarios/random";
 import { writeScenario } from "@/dev/scenarios/writeScenario";
 import { createAppStore, type AppStore } from "@/store/createAppStore";
 import { DOCUMENT_KEYS } from "@/store/persistence/storageKeys";
@@ -35,7 +35,7 @@ export async function createSession(options: PreviewOptions): Promise<Session> {
   const services = createFakeServices({ now: now === undefined ? undefined : new Date(now) });
   services.systemColorScheme = SystemAppearance.getColorScheme() === "dark" ? "dark" : "light";
   // The seeded ids of the fakes would repeat after a reload.
-  services.createId = randomUUID;
+  services.createId = createRandom(Date.now()).nextId;
   services.pickers = standInPickers;
   services.camera.QrScanner = StandInQrScanner;
   if (IS_BROWSER) attachBrowserDialogs(services);
