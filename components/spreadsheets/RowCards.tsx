@@ -24,7 +24,7 @@ function joinLines(...lines: (string | false | undefined)[][]): string {
   return lines.map(joinDetails).filter(Boolean).join("\n");
 }
 
-function PlantingSummary({ planting }: { planting: Planting }): ReactElement {
+function ImportedPlantingRow({ planting }: { planting: Planting }): ReactElement {
   const { t } = useTranslation(["spreadsheets", "steps"]);
   const { formatDateWithYear, formatShortDate, formatWeight } = useFormatters();
   const { isLargeText } = useAppearance();
@@ -52,7 +52,7 @@ function PlantingSummary({ planting }: { planting: Planting }): ReactElement {
   );
 }
 
-function VarietySummary({ variety }: { variety: Variety }): ReactElement {
+function ImportedVarietyRow({ variety }: { variety: Variety }): ReactElement {
   const { t } = useTranslation(["spreadsheets", "steps"]);
   const { formatWeight } = useFormatters();
   const { isLargeText } = useAppearance();
@@ -80,9 +80,9 @@ export function AddedRowCard({ row }: { row: AddedRow }): ReactElement {
   return (
     <Card padding="rows">
       {"planting" in row ? (
-        <PlantingSummary planting={row.planting} />
+        <ImportedPlantingRow planting={row.planting} />
       ) : (
-        <VarietySummary variety={row.variety} />
+        <ImportedVarietyRow variety={row.variety} />
       )}
       {row.notes.length > 0 && (
         <View className="mb-3 gap-1 rounded-xl bg-surface-muted px-3 py-2">

@@ -14,7 +14,7 @@ const LAUNCH_FLAGS = [
 ];
 
 /** Returns `CHROMIUM_PATH` if it is set, or else the first Chromium executable on `PATH`. */
-export function findChromiumPath(environment: Record<string, string | undefined> = process.env): string {
+function findChromiumPath(environment: Record<string, string | undefined> = process.env): string {
   const configuredPath = environment.CHROMIUM_PATH;
   if (configuredPath) {
     if (!existsSync(configuredPath)) throw new Error(`CHROMIUM_PATH does not exist: ${configuredPath}`);
